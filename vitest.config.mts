@@ -1,0 +1,5 @@
+import { defineConfig } from 'vitest/config';
+
+export default defineConfig({
+  test: { include: ['{src,adapters,contract,server,dev,test}/**/*.test.ts'], testTimeout: 60_000, hookTimeout: 60_000 },
+});

@@ -1,0 +1,19 @@
+import { z } from 'zod';
+import { thresholdsSchema } from './measuring/deviation';
+import { DISPLAY_UNITS } from './sizes/format';
+import { buildUpSchema, lengthSchema } from './sizes/millimetres';
+
+export const LANGUAGES = ['en', 'de'] as const;
+export type Language = (typeof LANGUAGES)[number];
+
+export const settingsSchema = z.object({
+  /** For new orders. Each order then carries its own. */
+  thresholds: thresholdsSchema.default({ warnMm: 10, errorMm: 20 }),
+  defaultBuildUpMm: buildUpSchema.default(0),
+  referenceMarkMm: lengthSchema.default(1000),
+  unit: z.enum(DISPLAY_UNITS).default('mm'),
+  language: z.enum(['system', ...LANGUAGES]).default('system'),
+  /** Null takes the address that the app was built with. */
+  serverUrl: z.string().nullable().default(null),
+});
+export type Settings = z.infer<typeof settingsSchema>;

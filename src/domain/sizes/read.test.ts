@@ -1,0 +1,45 @@
+import fc from 'fast-check';
+import { expect, test } from 'vitest';
+import { formatFeetAndInches, formatLength } from './format';
+import { readFigure, readSize, toMillimetres } from './read';
+
+test.each([
+  ['885/2010', 885, 2010],
+  ['885 x 2010', 885, 2010],
+  ['88,5/201', 885, 2010],
+  ['0,885/2,01', 885, 2010],
+  ['88⁵/2,13⁵', 885, 2135],
+  ['1.010×2.135 mm', 1010, 2135],
+  [`3'-0" x 7'-0"`, 914, 2134],
+  [`2(3'-0") X 8' - 8 3/8"`, 1829, 2651],
+  ['2’ - 10 19/32” x 6’8”', 879, 2032],
+  ['1981 x 762', 762, 1981],
+  ['2510 x 2135', 2510, 2135],
+])('%s is %i by %i', (text, widthMm, heightMm) => {
+  expect(readSize(text)).toEqual({ widthMm, heightMm });
+});
+
+test.each(['T30', 'EI2 30-C', 'BRH 90', '1:50', '17/29', '3/4"', '1/2/2027', 'nach Aufmaß', ''])(
+  '%s is no size',
+  (text) => {
+    expect(readSize(text)).toBeNull();
+  },
+);
+
+test(`914 shows as 3'-0"`, () => {
+  expect([914, 2651, 15, -40].map(formatFeetAndInches)).toEqual([`3'-0"`, `8'-8 3/8"`, '9/16"', '-1 9/16"']);
+});
+
+test('every length reads back from how it is shown', () => {
+  const notations = fc.record({
+    unit: fc.constantFrom('mm', 'cm', 'm', 'feetInches'),
+    decimalMark: fc.constantFrom('.', ','),
+  });
+  fc.assert(
+    fc.property(fc.integer({ min: 1, max: 10_000 }), notations, (valueMm, notation) => {
+      const readMm = toMillimetres(readFigure(formatLength(valueMm, notation)), 'mm');
+      expect(Math.abs(readMm - valueMm)).toBeLessThanOrEqual(notation.unit === 'feetInches' ? 1 : 0);
+    }),
+    { seed: 1, numRuns: 2000 },
+  );
+});

@@ -1,0 +1,11 @@
+import { execFileSync } from 'node:child_process';
+
+/** Keeps Expo's tools off the network. */
+export const EXPO_ENV = { EXPO_OFFLINE: '1', EXPO_UNSTABLE_HEADLESS: '1', EXPO_NO_TELEMETRY: '1' };
+
+export function expo(...args: string[]): void {
+  execFileSync(process.execPath, [require.resolve('expo/bin/cli'), ...args], {
+    stdio: 'inherit',
+    env: { ...process.env, ...EXPO_ENV },
+  });
+}

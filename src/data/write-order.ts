@@ -1,0 +1,82 @@
+import { eq } from 'drizzle-orm';
+import { AppError } from '../domain/errors';
+import type { Change } from '../domain/merge/change';
+import { changesFor, put, type Edit } from '../domain/merge/edit';
+import type { Order } from '../domain/order/order';
+import { withProjections, type OrderState } from '../domain/order/state';
+import type { Connection } from './database';
+import { refreshOrderList } from './order-list';
+import { orderQuery, stateInQueue } from './order-state';
+import { record, type Recorded } from './record';
+import { orders } from './schema';
+import type { Store } from './store';
+
+export interface Written {
+  /** Null if the order was not on this tablet. */
+  before: OrderState | null;
+  after: OrderState;
+  added: Change[];
+}
+
+function writeOrder(
+  store: Store,
+  orderId: string,
+  origin: 'here' | 'elsewhere',
+  write: (tx: Connection, before: OrderState | null) => Promise<Recorded>,
+): Promise<Written> {
+  return store.db.write(
+    async (tx) => {
+      const before = await stateInQueue(store, tx, orderId);
+      if (!before) await tx.insert(orders).values({ id: orderId, updatedAt: store.now() });
+      const { added, projections } = await write(tx, before);
+      if (before && added.length === 0) return { before, after: before, added };
+
+      const revision = (before?.revision ?? 0) + added.length;
+      const after = withProjections(before, projections, revision);
+      if (after?.order.id !== orderId) throw new AppError('orderDamaged');
+      const editedRevision = origin === 'here' ? revision : undefined;
+      await tx.update(orders).set({ revision, editedRevision, updatedAt: store.now() }).where(eq(orders.id, orderId));
+      return { before, after, added };
+    },
+    ({ after }) => {
+      store.queries.setQueryData(orderQuery(store, orderId).queryKey, after);
+      refreshOrderList(store);
+    },
+  );
+}
+
+function recordEdits(store: Store, tx: Connection, orderId: string, edits: Edit[]): Promise<Recorded> {
+  const [transactionId, at] = [store.newId(), store.now()];
+  let count = 0;
+  const stamp = () => ({ id: `${transactionId}.${count++}`, at });
+  return record(tx, orderId, edits, (edit, history) => changesFor(edit, history, stamp));
+}
+
+export async function createOrder(
+  store: Store,
+  fields: Pick<Order, 'name' | 'siteLabel' | 'thresholds'>,
+): Promise<OrderState> {
+  const orderId = store.newId();
+  const edit = put('order', orderId, { ...fields, createdAt: store.now(), sizeBasis: { kind: 'asListed' } });
+  return (await writeOrder(store, orderId, 'here', (tx) => recordEdits(store, tx, orderId, [edit]))).after;
+}
+
+/** Saves all of the edits or none. `decide` sees the state as it is when its turn comes. */
+export async function editOrder(
+  store: Store,
+  orderId: string,
+  decide: (state: OrderState) => Edit[],
+): Promise<OrderState> {
+  const { after } = await writeOrder(store, orderId, 'here', (tx, before) => {
+    if (!before) throw new AppError('orderMissing');
+    return recordEdits(store, tx, orderId, decide(before));
+  });
+  return after;
+}
+
+/** Merges another tablet's changes in one transaction: a union by id. */
+export function receiveChanges(store: Store, orderId: string, changes: Change[]): Promise<Written> {
+  return writeOrder(store, orderId, 'elsewhere', (tx) =>
+    record(tx, orderId, changes, (change, history) => (history.some(({ id }) => id === change.id) ? [] : [change])),
+  );
+}

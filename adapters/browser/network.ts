@@ -1,0 +1,5 @@
+import type { Network } from '../../src/handover/network';
+
+export function createBrowserNetwork(): Network {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { Camera } from '../../src/photos/camera';
+
+export function createDeviceCamera(): Camera {
+  return {};
+}

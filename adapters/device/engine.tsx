@@ -1,0 +1,6 @@
+import type { ComponentType } from 'react';
+import type { Ports } from '../../src/ports';
+
+export declare function createDeviceEngine(): Pick<Ports, 'planText' | 'planRenderer' | 'background'> & {
+  Host: ComponentType;
+};

@@ -1,0 +1,57 @@
+import { randomUUID } from 'expo-crypto';
+import { Directory, File, FileMode, Paths } from 'expo-file-system';
+import { AppError } from '../../src/domain/errors';
+import type { FileStore, LocalFile } from '../../src/ports';
+
+const root = () => new Directory(Paths.document, 'files');
+const fileAt = (folder: string, name: string) => new File(root(), folder, name);
+const namesIn = (directory: Directory) => (directory.exists ? directory.list().map((entry) => entry.name) : []);
+const located = ({ uri, size }: File, name: string): LocalFile => ({ uri, name, size });
+
+/** expo-file-system answers at once and throws; the port promises and rejects. */
+const promised = <Result>(work: () => Result): Promise<Result> => Promise.resolve().then(work);
+
+/** Files in the app's documents, which the system never clears. */
+export const deviceFiles: FileStore = {
+  async write(folder, name, content) {
+    const partial = fileAt(folder, `${randomUUID()}.part`);
+    partial.create({ intermediates: true });
+    const handle = partial.open(FileMode.WriteOnly);
+    try {
+      for await (const chunk of content instanceof Uint8Array ? [content] : content) handle.writeBytes(chunk);
+    } catch (error) {
+      partial.delete();
+      throw error;
+    } finally {
+      handle.close();
+    }
+    const file = fileAt(folder, name);
+    await partial.move(file, { overwrite: true });
+    return located(file, name);
+  },
+  find: (folder, name) =>
+    promised(() => {
+      const file = fileAt(folder, name);
+      return file.exists ? located(file, name) : null;
+    }),
+  async read({ uri }, range) {
+    const file = new File(uri);
+    if (!file.exists) throw new AppError('fileMissing');
+    if (!range) return file.bytes();
+    const handle = file.open(FileMode.ReadOnly);
+    try {
+      handle.offset = range.start;
+      return handle.readBytes(range.end - range.start);
+    } finally {
+      handle.close();
+    }
+  },
+  list: (folder) => promised(() => namesIn(new Directory(root(), folder))),
+  modifiedAt: (folder, name) => promised(() => fileAt(folder, name).info().modificationTime ?? 0),
+  folders: () => promised(() => namesIn(root())),
+  remove: (folder, name) =>
+    promised(() => {
+      const entry = name ? fileAt(folder, name) : new Directory(root(), folder);
+      if (entry.exists) entry.delete();
+    }),
+};

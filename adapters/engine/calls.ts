@@ -1,0 +1,35 @@
+import { AppError, errorCodeOf, type ErrorCode } from '../../src/domain/errors';
+import type { Engine } from './engine';
+
+type Outcome = { value: unknown } | { code: ErrorCode; detail: string };
+
+/** The engine as one function, whose outcome survives being copied between threads. */
+export type Call = (name: keyof Engine, args: unknown[]) => Promise<Outcome>;
+
+export type RemoteEngine = {
+  [Name in keyof Engine]: (...args: Parameters<Engine[Name]>) => Promise<Awaited<ReturnType<Engine[Name]>>>;
+};
+
+export function answerCalls(engine: Engine): Call {
+  return async (name, args) => {
+    try {
+      return { value: await (engine[name] as (...args: unknown[]) => unknown)(...args) };
+    } catch (error) {
+      return {
+        code: errorCodeOf(error),
+        detail: error instanceof Error ? (error.stack ?? error.message) : String(error),
+      };
+    }
+  };
+}
+
+export function engineOver(call: Call): RemoteEngine {
+  const method =
+    (name: keyof Engine) =>
+    async (...args: unknown[]) => {
+      const outcome = await call(name, args);
+      if ('code' in outcome) throw new AppError(outcome.code, { cause: outcome.detail });
+      return outcome.value;
+    };
+  return new Proxy({} as RemoteEngine, { get: (_, name: keyof Engine) => method(name) });
+}

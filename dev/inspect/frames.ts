@@ -1,0 +1,3 @@
+export function frames(_file: string): Promise<unknown> {
+  return Promise.resolve(null);
+}

@@ -1,0 +1,3 @@
+export function list(_file: string): Promise<unknown> {
+  return Promise.resolve(null);
+}

@@ -1,0 +1,8 @@
+const { getDefaultConfig } = require('expo/metro-config');
+const { projectRoot, resolver } = require('../metro.config');
+
+const config = getDefaultConfig(__dirname);
+config.resolver.assetExts = resolver.assetExts;
+config.watchFolders = [projectRoot];
+
+module.exports = config;

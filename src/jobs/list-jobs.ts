@@ -1,0 +1,5 @@
+import type { JobTools } from './tools';
+
+export function listJobs(_tools: JobTools) {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { JobTools } from './tools';
+
+export function planJobs(_tools: JobTools) {
+  return {};
+}

@@ -1,0 +1,3 @@
+import { walkingOrder } from '../domain/route/walking-order';
+
+export const routeJobs = { walkingOrder };

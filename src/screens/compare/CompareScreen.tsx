@@ -1,0 +1,5 @@
+import type { OrderScreenProps } from '../shell/routes';
+
+export function CompareScreen(_props: OrderScreenProps<'Compare'>) {
+  return null;
+}

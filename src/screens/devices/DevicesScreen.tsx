@@ -1,0 +1,4 @@
+/** The Devices tab. */
+export function DevicesScreen() {
+  return null;
+}

@@ -1,0 +1,5 @@
+import type { OrderScreenProps } from '../shell/routes';
+
+export function HandOverScreen(_props: OrderScreenProps<'HandOver'>) {
+  return null;
+}

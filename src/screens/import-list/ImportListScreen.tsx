@@ -1,0 +1,5 @@
+import type { OrderScreenProps } from '../shell/routes';
+
+export function ImportListScreen(_props: OrderScreenProps<'ImportList'>) {
+  return null;
+}

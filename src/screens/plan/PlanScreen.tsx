@@ -1,0 +1,5 @@
+import type { OrderScreenProps } from '../shell/routes';
+
+export function PlanScreen(_props: OrderScreenProps<'Plan'>) {
+  return null;
+}

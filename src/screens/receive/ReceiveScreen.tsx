@@ -1,0 +1,5 @@
+import type { ScreenProps } from '../shell/routes';
+
+export function ReceiveScreen(_props: ScreenProps<'Receive'>) {
+  return null;
+}

@@ -1,0 +1,6 @@
+import type { OrderState } from '../../domain/order/state';
+
+/** The order's Report view. */
+export function ReportView(_props: { state: OrderState }) {
+  return null;
+}

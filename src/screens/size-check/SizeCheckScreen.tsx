@@ -1,0 +1,5 @@
+import type { OrderScreenProps } from '../shell/routes';
+
+export function SizeCheckScreen(_props: OrderScreenProps<'SizeCheck'>) {
+  return null;
+}

@@ -92,7 +92,13 @@ export interface RenderRequest {
   region: Region;
   widthPx: number;
   format: 'png' | 'jpeg';
+  /** Draws all ink in this one colour. */
+  tint?: Rgb;
 }
+
+export type Rgb = readonly [red: number, green: number, blue: number];
+
+export type PictureRequest = Omit<RenderRequest, 'format'>;
 
 /** A picture for `<Image>`. It holds memory until it is released. */
 export interface Picture {
@@ -100,9 +106,10 @@ export interface Picture {
   release: () => void;
 }
 
+/** A request whose signal is aborted before its turn fails with `cancelled` and costs nothing. */
 export interface PlanRenderer {
   /** An image file's bytes, to be stored. */
-  render: (request: RenderRequest) => Promise<Bytes>;
+  render: (request: RenderRequest, signal?: AbortSignal) => Promise<Bytes>;
   /** An image to be shown at once. */
-  picture: (request: RenderRequest) => Promise<Picture>;
+  picture: (request: PictureRequest, signal?: AbortSignal) => Promise<Picture>;
 }

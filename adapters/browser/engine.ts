@@ -1,6 +1,7 @@
 import { createBirpc } from 'birpc';
 import type { Ports } from '../../src/ports';
-import { engineOver, type Call } from '../engine/calls';
+import type { Call } from '../engine/calls';
+import { enginePorts } from '../engine/ports';
 
 export function createBrowserEngine(): Pick<Ports, 'planText' | 'planRenderer' | 'background'> {
   const worker = new Worker('/engine/worker.js');
@@ -12,16 +13,5 @@ export function createBrowserEngine(): Pick<Ports, 'planText' | 'planRenderer' |
       timeout: -1,
     },
   );
-  const engine = engineOver(rpc.call);
-  return {
-    planText: engine,
-    background: engine,
-    planRenderer: {
-      render: engine.render,
-      async picture(request) {
-        const uri = URL.createObjectURL(new Blob([await engine.render(request)]));
-        return { uri, release: () => URL.revokeObjectURL(uri) };
-      },
-    },
-  };
+  return enginePorts(rpc.call);
 }

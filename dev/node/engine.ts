@@ -2,11 +2,11 @@ import { readFile as readFromDisk } from 'node:fs/promises';
 import { createRequire } from 'node:module';
 import { resolve } from 'node:path';
 import sharp from 'sharp';
-import { answerCalls, engineOver } from '../../adapters/engine/calls';
+import { answerCalls } from '../../adapters/engine/calls';
 import { createEngine } from '../../adapters/engine/engine';
 import { ENGINE_ASSETS, type EngineHost } from '../../adapters/engine/host';
+import { enginePorts, type EnginePorts } from '../../adapters/engine/ports';
 import { AppError } from '../../src/domain/errors';
-import type { Ports } from '../../src/ports';
 
 const packages = createRequire(resolve('package.json'));
 const bytesOf = async (buffer: Promise<Buffer>) => new Uint8Array(await buffer);
@@ -32,17 +32,6 @@ const host: EngineHost = {
 };
 
 /** The app's engine in this process, for `inspect` and the tests. */
-export function createNodeEngine(): Pick<Ports, 'planText' | 'planRenderer' | 'background'> {
-  const engine = engineOver(answerCalls(createEngine(host)));
-  return {
-    planText: engine,
-    background: engine,
-    planRenderer: {
-      render: engine.render,
-      picture: async (request) => ({
-        uri: `data:image/${request.format};base64,${Buffer.from(await engine.render(request)).toString('base64')}`,
-        release: () => undefined,
-      }),
-    },
-  };
+export function createNodeEngine(): EnginePorts {
+  return enginePorts(answerCalls(createEngine(host)));
 }

@@ -1,0 +1,39 @@
+import { useEffect, useState } from 'react';
+import { requireFile } from '../../data/order-files';
+import { useServices } from '../../hooks/services';
+import type { Picture, PictureRequest } from '../../ports';
+
+export interface Wanted extends Omit<PictureRequest, 'uri'> {
+  orderId: string;
+  file: string;
+}
+
+export interface Drawn extends Picture {
+  wanted: Wanted;
+}
+
+/** Draws a part of a plan whenever `wanted` is another object. The last picture stays until the next is there. */
+export function usePicture(wanted: Wanted | null): { drawn?: Drawn; error?: unknown } {
+  const { files, planRenderer } = useServices();
+  const [drawn, setDrawn] = useState<Drawn>();
+  const [failure, setFailure] = useState<{ wanted: Wanted; error: unknown }>();
+
+  useEffect(() => {
+    if (!wanted) return;
+    const { orderId, file, ...request } = wanted;
+    const interest = new AbortController();
+    requireFile(files, orderId, file)
+      .then(({ uri }) => planRenderer.picture({ ...request, uri }, interest.signal))
+      .then(
+        (picture) => (interest.signal.aborted ? picture.release() : setDrawn({ ...picture, wanted })),
+        (error: unknown) => {
+          if (!interest.signal.aborted) setFailure({ wanted, error });
+        },
+      );
+    return () => interest.abort();
+  }, [files, planRenderer, wanted]);
+
+  useEffect(() => drawn?.release, [drawn]);
+
+  return { drawn, error: failure?.wanted === wanted ? failure.error : undefined };
+}

@@ -13,6 +13,8 @@ export const settingsSchema = z.object({
   referenceMarkMm: lengthSchema.default(1000),
   unit: z.enum(DISPLAY_UNITS).default('mm'),
   language: z.enum(['system', ...LANGUAGES]).default('system'),
+  /** Next and a newly planned route pass over doors where nothing is left to do. */
+  skipFinished: z.boolean().default(true),
   /** Null takes the address that the app was built with. */
   serverUrl: z.string().nullable().default(null),
 });

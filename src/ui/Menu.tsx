@@ -12,11 +12,11 @@ export interface MenuItem {
 }
 
 /** The "more" button. An item that is `false` is left out. */
-export function Menu({ label, items }: { label: string; items: (MenuItem | false)[] }) {
+export function Menu({ label, items, gloved }: { label: string; items: (MenuItem | false)[]; gloved?: boolean }) {
   const [open, setOpen] = useState(false);
   return (
     <>
-      <IconButton icon="dots-vertical" label={label} onPress={() => setOpen(true)} />
+      <IconButton gloved={gloved} icon="dots-vertical" label={label} onPress={() => setOpen(true)} />
       {open && (
         <Dialog title={label} rows onClose={() => setOpen(false)}>
           {items

@@ -46,17 +46,27 @@ export function Facts({ children }: { children: ReactNode }) {
   return <View style={styles.facts}>{children}</View>;
 }
 
-export function Fact({ label, value, colour }: { label: string; value: string; colour?: Colour }) {
+interface FactProps {
+  label: string;
+  value: string;
+  colour?: Colour;
+  picture?: ReactNode;
+}
+
+export function Fact({ label, value, colour, picture }: FactProps) {
   const styles = useStyles();
   return (
-    <View style={styles.fact}>
-      <Text variant="caption" colour="muted">
-        {label}
-      </Text>
-      <Text variant="figure" colour={colour}>
-        {value}
-      </Text>
-    </View>
+    <Row gap="none" align="flex-start" style={styles.fact}>
+      <Column grow>
+        <Text variant="caption" colour="muted">
+          {label}
+        </Text>
+        <Text variant="figure" colour={colour}>
+          {value}
+        </Text>
+      </Column>
+      {picture}
+    </Row>
   );
 }
 

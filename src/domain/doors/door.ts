@@ -51,6 +51,8 @@ export const doorSchema = z.object({
   'wall.2': measurement,
   'wall.3': measurement,
   method: methodSchema.optional(),
+  /** The reading from the metre mark down to the raw floor that gave the build-up. */
+  downward: z.object({ readingMm: lengthSchema, markMm: lengthSchema }).optional(),
 
   /** Why it could not be measured. */
   obstacle: z.enum(['notAccessible', 'notBuilt']).optional(),

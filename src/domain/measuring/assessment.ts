@@ -3,7 +3,7 @@ import { memoize } from '../memoize';
 import type { Order } from '../order/order';
 import { openingFromListed, smallestOpening } from '../sizes/basis';
 import { deviationLevel, worstLevel, type Level } from './deviation';
-import { DIMENSIONS, POINTS, type Dimension, type Measurement } from './measurement';
+import { dimensionOf, DIMENSIONS, POINTS, type Dimension, type Measurement, type Point } from './measurement';
 
 export type DoorStatus = 'unmeasured' | Level;
 
@@ -43,8 +43,7 @@ export function expectedMm(door: Door, order: Order, dimension: Dimension): numb
   return dimension === 'wall' ? nominal.wallMm : openingFromListed(nominal, order.sizeBasis)[`${dimension}Mm`];
 }
 
-function findingOf(door: Door, order: Order, dimension: Dimension): Finding | undefined {
-  const governing = governingMeasurement(door, dimension);
+function findingOf(door: Door, order: Order, dimension: Dimension, governing?: Measurement): Finding | undefined {
   if (!governing) return undefined;
   const wantedMm = expectedMm(door, order, dimension);
   const deviationMm = wantedMm === null ? null : governing.valueMm - wantedMm;
@@ -54,12 +53,19 @@ function findingOf(door: Door, order: Order, dimension: Dimension): Finding | un
   return { governing, deviationMm, belowModular, level };
 }
 
+/** One point's own level. A stray shot is an error even where another point governs. */
+export function levelAt(door: Door, order: Order, point: Point): Level {
+  return findingOf(door, order, dimensionOf(point), door[point])?.level ?? 'ok';
+}
+
 export function deviationsOf(findings: Assessment['findings']): (number | null)[] {
   return DIMENSIONS.map((dimension) => findings[dimension]?.deviationMm ?? null);
 }
 
 export const assess = memoize((door: Door, order: Order): Assessment => {
-  const [width, height, wall] = DIMENSIONS.map((dimension) => findingOf(door, order, dimension));
+  const [width, height, wall] = DIMENSIONS.map((dimension) =>
+    findingOf(door, order, dimension, governingMeasurement(door, dimension)),
+  );
   const status = worstLevel([width?.level, height?.level, wall?.level]) ?? 'unmeasured';
   const measured = isMeasured(door);
   const acceptanceHolds =

@@ -39,5 +39,7 @@ export const methodSchema = z.object({
   /** Three widths and two heights. */
   severalOpening: z.boolean(),
   severalWall: z.boolean(),
+  /** The order's revision when it was last used here, which tells the latest without a clock. */
+  revision: z.int(),
 });
 export type Method = z.infer<typeof methodSchema>;

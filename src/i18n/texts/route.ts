@@ -1,3 +1,40 @@
-export const en = {};
+export const en = {
+  emptyTitle: 'No route yet',
+  emptyMessage: 'A route joins the pins of a floor. Import a plan and place its doors first.',
+  toPlans: 'Go to Plans',
+  plan: 'Plan route',
+  planAgain: 'Plan again',
+  fromHere: 'Plan the route from here',
+  planning: 'Planning the route',
+  chooseStart: 'Tap the door or pin where you start.',
+  skipFinished: 'Skip finished doors',
+  showOnPlan: 'Show route on plan',
+  stops: 'Stops',
+  stretch: 'Stops {{first}} to {{last}}',
+  reorder: 'Reorder',
+  reordered: 'Done',
+  earlier: 'Move {{number}} up',
+  later: 'Move {{number}} down',
+  drag: 'Drag {{number}}',
+};
 
-export const de: typeof en = {};
+export const de: typeof en = {
+  emptyTitle: 'Noch keine Route',
+  emptyMessage:
+    'Eine Route verbindet die Pins eines Geschosses. Importieren Sie zuerst einen Plan und platzieren Sie die Türen.',
+  toPlans: 'Zu den Plänen',
+  plan: 'Route planen',
+  planAgain: 'Neu planen',
+  fromHere: 'Route ab hier planen',
+  planning: 'Route wird geplant',
+  chooseStart: 'Tippen Sie auf die Tür oder den Pin, wo Sie beginnen.',
+  skipFinished: 'Erledigte Türen überspringen',
+  showOnPlan: 'Route im Plan zeigen',
+  stops: 'Stationen',
+  stretch: 'Stationen {{first}} bis {{last}}',
+  reorder: 'Umsortieren',
+  reordered: 'Fertig',
+  earlier: '{{number}} nach oben',
+  later: '{{number}} nach unten',
+  drag: '{{number}} ziehen',
+};

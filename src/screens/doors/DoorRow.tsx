@@ -1,7 +1,7 @@
 import { memo } from 'react';
 import { nominalOf, reportDotOf, type Door } from '../../domain/doors/door';
 import { assess } from '../../domain/measuring/assessment';
-import { DIMENSIONS } from '../../domain/measuring/measurement';
+import { deviatingFindings } from '../../domain/measuring/settle';
 import type { Order } from '../../domain/order/order';
 import { useWording } from '../../hooks/settings';
 import { Column, Row } from '../../ui/layout';
@@ -25,10 +25,7 @@ export const DoorRow = memo(function DoorRow({ door, order, inConflict, onPress 
   const place = [nominal.room, nominal.floor, nominal.type].filter(Boolean).join(' · ');
   const remarks = [
     inConflict && t('door.conflict'),
-    ...DIMENSIONS.map((dimension) => {
-      const finding = assessment.findings[dimension];
-      return finding && finding.level !== 'ok' && deviation(dimension, finding.deviationMm ?? 0);
-    }),
+    ...deviatingFindings(door, order).map(({ dimension, deviationMm }) => deviation(dimension, deviationMm ?? 0)),
     assessment.acceptedReason && t('door.accepted'),
     assessment.incomplete && t('door.incomplete'),
     door.obstacle && t(`door.obstacle.${door.obstacle}`),

@@ -1,13 +1,11 @@
-import { SETTINGS, updatePreference } from '../../data/preferences';
-import { LANGUAGES, type Settings } from '../../domain/settings';
+import { LANGUAGES } from '../../domain/settings';
 import { DISPLAY_UNITS } from '../../domain/sizes/format';
 import { useServices } from '../../hooks/services';
-import { useSettings, useWording } from '../../hooks/settings';
+import { useChangeSettings, useSettings, useWording } from '../../hooks/settings';
 import { Choice } from '../../ui/Choice';
 import { Page, Screen } from '../../ui/Screen';
 import { Section } from '../../ui/Section';
 import { Text } from '../../ui/Text';
-import { useAction } from '../../ui/use-action';
 import { ServerSettings } from '../hand-over/ServerSettings';
 import { MeasuringSettings } from './MeasuringSettings';
 
@@ -15,11 +13,9 @@ const EXAMPLE_DOOR = { widthMm: 885, heightMm: 2010 };
 
 export function SettingsScreen() {
   const { t, size } = useWording();
-  const { store, config } = useServices();
+  const { config } = useServices();
   const settings = useSettings();
-  const change = useAction((values: Partial<Settings>) =>
-    updatePreference(store, SETTINGS, (saved) => ({ ...saved, ...values })),
-  );
+  const change = useChangeSettings();
   return (
     <Screen title={t('common.tabs.Settings')}>
       <Page>

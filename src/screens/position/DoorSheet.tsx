@@ -1,0 +1,102 @@
+import { useDeferredValue, useSyncExternalStore, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { Target } from '../../domain/measuring/enter';
+import type { Measurement } from '../../domain/measuring/measurement';
+import { methodOf } from '../../domain/measuring/method';
+import { put } from '../../domain/merge/edit';
+import { useServices } from '../../hooks/services';
+import { Page } from '../../ui/Screen';
+import { space } from '../../ui/theme';
+import { Attachments } from '../attachments/Attachments';
+import { DoorReport } from '../report/DoorReport';
+import { DoorPlanNotices } from '../size-check/DoorPlanNotices';
+import { targetName, type AtDoor } from './at-door';
+import { DimensionBlock } from './DimensionBlock';
+import { DoorNotices } from './DoorNotices';
+import { Keypad } from './Keypad';
+import { BlueFlag, PointPattern, Reference } from './MethodControls';
+import { NominalSection } from './NominalSection';
+import { OnReading } from './OnReading';
+import { Settle } from './Settle';
+import { SourceButtons } from './SourceButtons';
+import { StatusLine } from './StatusLine';
+import { useEntry } from './use-entry';
+import { useKeypad } from './use-keypad';
+
+/** One door: what is measured comes first, and the rest follows below. */
+export function DoorSheet({ armed, footer, ...at }: AtDoor & { armed: Target | null; footer: ReactNode }) {
+  const { t } = useTranslation();
+  const { meterLink, store } = useServices();
+  const { state, door, visit } = at;
+  const method = methodOf(state, door);
+  const connected = useSyncExternalStore(meterLink.subscribe, meterLink.isConnected);
+  const { enter, changeMethod, edit, question } = useEntry(at);
+  const [typed, setTyped] = useKeypad(armed);
+  const active = typed !== null ? 'manual' : connected ? 'laser' : null;
+
+  const choose = (target: Target) => {
+    visit.arm(target);
+    if (active !== 'laser') setTyped('');
+  };
+  const fill = (taken: Measurement) => {
+    setTyped(taken.source === 'manual' ? '' : null);
+    enter(taken);
+  };
+  const block = {
+    ...at,
+    method,
+    armed,
+    onChoose: choose,
+    prompt: active === 'manual' ? '' : t(connected ? 'position.armed' : 'position.tapToType'),
+    sources: armed && (
+      <SourceButtons
+        {...at}
+        target={armed}
+        active={active}
+        onKeypad={(open) => setTyped(open ? '' : null)}
+        onTransfer={fill}
+      />
+    ),
+  };
+  // Below the fold, so it need not hold up a reading on its way to the screen.
+  const rest = useDeferredValue<ReactNode>(
+    <>
+      <DoorPlanNotices state={state} door={door} />
+      <PointPattern method={method} onChange={changeMethod} />
+      <NominalSection {...at} />
+      <Attachments state={state} doorId={door.id} />
+      <DoorReport state={state} door={door} />
+    </>,
+    null,
+  );
+
+  return (
+    <>
+      <Page contentContainerStyle={{ padding: space.m, gap: space.m }}>
+        <StatusLine {...at} />
+        <DoorNotices {...at} edit={edit} />
+        <DimensionBlock {...block} dimension="width" />
+        <DimensionBlock {...block} dimension="height" beside={<BlueFlag method={method} onChange={changeMethod} />}>
+          <Reference door={door} method={method} armed={armed} onChange={changeMethod} onChoose={choose} />
+        </DimensionBlock>
+        <DimensionBlock {...block} dimension="wall" />
+        <Settle {...at} onMeasureAgain={choose} />
+        {rest}
+      </Page>
+      {armed && typed !== null ? (
+        <Keypad
+          label={targetName(t, door, method, armed)}
+          typed={typed}
+          onType={setTyped}
+          onEnter={(valueMm) => fill({ valueMm, source: 'manual', takenAt: store.now() })}
+          onClear={door[armed] && (() => edit(() => [put('door', door.id, { [armed]: undefined })]))}
+          onClose={() => setTyped(null)}
+        />
+      ) : (
+        footer
+      )}
+      <OnReading armed={armed !== null} enter={fill} />
+      {question}
+    </>
+  );
+}

@@ -1,5 +1,7 @@
 import type { Meter } from '../../src/meter/meter';
+import { createMeterDriver } from '../meters/driver';
+import { createBrowserRadio } from './radio';
 
 export function createBrowserMeter(): Meter {
-  return { onReading: () => () => undefined };
+  return createMeterDriver(createBrowserRadio(navigator.bluetooth));
 }

@@ -1,17 +1,17 @@
-import { createBirpc } from 'birpc';
-import type { Ports } from '../../src/ports';
-import type { Call } from '../engine/calls';
-import { enginePorts } from '../engine/ports';
+import { enginePorts, type Draw, type EnginePorts } from '../engine/ports';
+import { createWebWorkers } from '../engine/web-workers';
 
-export function createBrowserEngine(): Pick<Ports, 'planText' | 'planRenderer' | 'background'> {
-  const worker = new Worker('/engine/worker.js');
-  const rpc = createBirpc<{ call: Call }>(
-    {},
-    {
-      post: (message) => worker.postMessage(message),
-      on: (receive) => worker.addEventListener('message', ({ data }) => receive(data)),
-      timeout: -1,
-    },
+const MOST_EXTRA_WORKERS = 4;
+
+// Packing and unpacking a PNG takes longer than drawing most views.
+const drawAsBlob: Draw = async (engine, request) => {
+  const uri = URL.createObjectURL(
+    new Blob([await engine.render({ ...request, format: 'bmp' })], { type: 'image/bmp' }),
   );
-  return enginePorts(rpc.call);
+  return { uri, release: () => URL.revokeObjectURL(uri) };
+};
+
+export function createBrowserEngine(): EnginePorts {
+  const folder = `${location.origin}/engine/`;
+  return enginePorts(createWebWorkers(`${folder}worker.js`, folder, MOST_EXTRA_WORKERS), drawAsBlob);
 }

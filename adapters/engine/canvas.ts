@@ -19,7 +19,9 @@ export function canvasImages(readFile: EngineHost['readFile']): Pick<EngineHost,
       const photo = await createImageBitmap(new Blob([await readFile(uri)]));
       const scale = Math.min(1, maxPx / Math.max(photo.width, photo.height));
       const canvas = new OffscreenCanvas(Math.ceil(photo.width * scale), Math.ceil(photo.height * scale));
-      canvas.getContext('2d')?.drawImage(photo, 0, 0, canvas.width, canvas.height);
+      const context = canvas.getContext('2d');
+      if (context) context.imageSmoothingQuality = 'high';
+      context?.drawImage(photo, 0, 0, canvas.width, canvas.height);
       photo.close();
       return encodeCanvas(canvas, 'image/jpeg', quality);
     },

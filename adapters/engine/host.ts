@@ -4,8 +4,9 @@ import type { Bytes, RenderRequest } from '../../src/ports';
 /** The engine's static files, and where each comes from. */
 export const ENGINE_ASSETS = {
   'pdfium.wasm': '@embedpdf/pdfium/pdfium.wasm',
-  'regular.ttf': '@expo-google-fonts/inter/400Regular/Inter_400Regular.ttf',
-  'bold.ttf': '@expo-google-fonts/inter/600SemiBold/Inter_600SemiBold.ttf',
+  'regular.ttf': '@expo-google-fonts/ibm-plex-sans/400Regular/IBMPlexSans_400Regular.ttf',
+  'bold.ttf': '@expo-google-fonts/ibm-plex-sans/600SemiBold/IBMPlexSans_600SemiBold.ttf',
+  'mono.ttf': '@expo-google-fonts/ibm-plex-mono/500Medium/IBMPlexMono_500Medium.ttf',
 };
 export type EngineAsset = keyof typeof ENGINE_ASSETS;
 

@@ -3,7 +3,7 @@ import PQueue from 'p-queue';
 import { AppError } from '../../src/domain/errors';
 import type { PageSize } from '../../src/domain/plans/plan';
 import type { EngineHost } from '../engine/host';
-import { heapOf, withMemory } from './memory';
+import { allocate, heapOf, withMemory } from './memory';
 
 const FPDF_ERR_PASSWORD = 4;
 
@@ -45,7 +45,7 @@ export function createLibrary({ readAsset, readFile }: Pick<EngineHost, 'readAss
     if (current?.uri === uri) return current;
     close(pdfium);
     const bytes = await readFile(uri);
-    const memory = pdfium.pdfium.wasmExports.malloc(bytes.length);
+    const memory = allocate(pdfium, bytes.length);
     heapOf(pdfium).HEAPU8.set(bytes, memory);
     const handle = pdfium.FPDF_LoadMemDocument(memory, bytes.length, '');
     if (handle) return (current = { uri, handle, memory });
@@ -55,8 +55,15 @@ export function createLibrary({ readAsset, readFile }: Pick<EngineHost, 'readAss
 
   const withDocument = <Result>(uri: string, work: (pdfium: WrappedPdfiumModule, document: OpenDocument) => Result) =>
     queue.add(async () => {
-      started ??= await start();
-      return work(started, await open(started, uri));
+      try {
+        started ??= await start();
+        return work(started, await open(started, uri));
+      } catch (cause) {
+        if (started && !(cause instanceof WebAssembly.RuntimeError || cause instanceof RangeError)) throw cause;
+        // After a trap, nothing in PDFium's memory can be trusted.
+        started = current = undefined;
+        throw new AppError('engineStopped', { cause });
+      }
     });
 
   return {

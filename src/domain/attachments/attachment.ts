@@ -20,3 +20,4 @@ export const attachmentSchema = z.object({
   marks: z.array(markSchema).optional(),
 });
 export type Attachment = Readonly<z.infer<typeof attachmentSchema> & { id: string }>;
+export type Photo = NonNullable<Attachment['photo']>;

@@ -1,4 +1,5 @@
 import type { Mark } from './attachment';
+import type { Point } from './strokes';
 
 /** To be stroked in turn, with no fill and with round caps and joins. `y` runs down. */
 export interface MarkPath {
@@ -6,8 +7,6 @@ export interface MarkPath {
   strokeWidth: number;
   colour: string;
 }
-
-type Point = Mark['points'][number];
 
 /** Red on a white casing shows on brick, concrete and shadow alike. Widths are shares of the longer side. */
 const STROKES = [

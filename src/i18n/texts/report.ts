@@ -1,3 +1,42 @@
-export const en = {};
+export const en = {
+  title: 'Site report',
+  reported: 'Report this door',
+  textKept: 'Its text is kept.',
+  issue: 'Flag an issue',
+  text: 'Report text',
+  part: 'Part of the report',
+  doors: 'Doors ({{total}})',
+  general: 'General ({{total}})',
+  doorList: 'Doors in the report',
+  groups: { issue: 'Issues', report: 'Reported doors', attached: 'Doors with notes or photos' },
+  photos_one: '{{count}} photo',
+  photos_other: '{{count}} photos',
+  notes_one: '{{count}} note',
+  notes_other: '{{count}} notes',
+  leftOut: '{{total}} not in report',
+  emptyTitle: 'No door reported yet',
+  emptyMessage: 'Open a door to report it, flag an issue, or add notes and photos. It then appears here.',
+  export: 'Export report',
+};
 
-export const de: typeof en = {};
+export const de: typeof en = {
+  title: 'Baustellenbericht',
+  reported: 'Tür in den Bericht aufnehmen',
+  textKept: 'Der Text bleibt erhalten.',
+  issue: 'Als Mangel kennzeichnen',
+  text: 'Berichtstext',
+  part: 'Teil des Berichts',
+  doors: 'Türen ({{total}})',
+  general: 'Allgemein ({{total}})',
+  doorList: 'Türen im Bericht',
+  groups: { issue: 'Mängel', report: 'Türen mit Bericht', attached: 'Türen mit Notizen oder Fotos' },
+  photos_one: '{{count}} Foto',
+  photos_other: '{{count}} Fotos',
+  notes_one: '{{count}} Notiz',
+  notes_other: '{{count}} Notizen',
+  leftOut: '{{total}} nicht im Bericht',
+  emptyTitle: 'Noch keine Tür im Bericht',
+  emptyMessage:
+    'Öffnen Sie eine Tür, um einen Bericht, einen Mangel, Notizen oder Fotos zu erfassen. Sie erscheint dann hier.',
+  export: 'Bericht exportieren',
+};

@@ -1,29 +1,86 @@
-import { addFile } from '../data/order-files';
+import { addFile, discardFiles } from '../data/order-files';
+import { readOrder } from '../data/order-state';
 import { editOrder } from '../data/write-order';
 import { AppError } from '../domain/errors';
 import { put } from '../domain/merge/edit';
+import type { OrderState } from '../domain/order/state';
+import { pinMatches } from '../domain/plans/pin-matches';
 import { floorId, MAX_PLAN_BYTES, type Plan } from '../domain/plans/plan';
-import type { Task } from '../domain/task';
+import { addPlan } from '../domain/plans/versions/floors';
+import { stopIfCancelled, unwatched, type Task } from '../domain/task';
 import type { LocalFile } from '../ports';
-import { matchPlans, type PlanServices } from './match-plans';
+import { inTurn } from './in-turn';
+import { readPlans, type PlanServices } from './read-plan';
+import { discardPlan, prepareTakeOver } from './versions';
 
-/** Stores a PDF as a sheet of the floor's current version and pins the doors on it. Gives the plan's id. */
-export async function importPlan(
+export interface PlanLabels extends Pick<Plan, 'floorLabel' | 'versionLabel'> {
+  /** False keeps the floor's current version, as when an older issue is imported for comparing. */
+  makeCurrent?: boolean;
+}
+
+async function pinFirstSheet(services: PlanServices, state: OrderState, plan: Plan): Promise<void> {
+  const readings = await readPlans(services, state, [{ ...plan, pages: plan.pages.slice(0, 1) }], unwatched);
+  await editOrder(services.store, state.order.id, (latest) =>
+    readings.flatMap(({ findings }) => pinMatches(latest, plan.id, findings)),
+  );
+}
+
+/** Reads every sheet, then saves the pins, the change of version and `hasText` in one transaction. */
+async function finish(services: PlanServices, orderId: string, plan: Plan, task: Task): Promise<void> {
+  const state = await readOrder(services.store, orderId);
+  if (plan.pages.length > 1) await pinFirstSheet(services, state, plan);
+  const readings = await readPlans(services, state, [plan], task);
+  const version = { floorId: floorId(plan.floorLabel), versionLabel: plan.versionLabel };
+  const takeOver = plan.becomesCurrent && (await prepareTakeOver(services, state, version, readings));
+  const hasText = readings.some(({ surveys }) => surveys.some((survey) => survey.hasText));
+  stopIfCancelled(task);
+  await editOrder(services.store, orderId, (latest) => [
+    put('plan', plan.id, { hasText, becomesCurrent: undefined }),
+    ...readings.flatMap(({ findings }) => pinMatches(latest, plan.id, findings)),
+    ...(takeOver?.(latest) ?? []),
+  ]);
+}
+
+/**
+ * Stores a PDF as a sheet of a floor's version and pins the doors on it. Gives the plan's id.
+ * If it fails or is cancelled, nothing of the plan is left.
+ */
+export function importPlan(
   services: PlanServices,
   orderId: string,
   picked: LocalFile,
-  labels: Pick<Plan, 'floorLabel' | 'versionLabel'>,
+  { makeCurrent = true, ...labels }: PlanLabels,
   task: Task,
 ): Promise<string> {
   const { store, files, planText } = services;
-  if (picked.size > MAX_PLAN_BYTES) throw new AppError('planTooLarge');
-  const pages = await planText.pageSizes(picked.uri);
-  const file = await addFile(services, orderId, await files.read(picked), 'pdf');
-  const planId = store.newId();
-  await editOrder(store, orderId, () => [
-    put('plan', planId, { ...labels, title: picked.name, file: file.name, pages, importedAt: store.now() }),
-    put('floor', floorId(labels.floorLabel), { currentVersion: labels.versionLabel }),
-  ]);
-  await matchPlans(services, orderId, task);
-  return planId;
+  return inTurn(store, async () => {
+    if (picked.size > MAX_PLAN_BYTES) throw new AppError('planTooLarge');
+    const file = await addFile(services, orderId, await files.read(picked), 'pdf');
+    const id = store.newId();
+    try {
+      const pages = await planText.pageSizes(file.uri);
+      const fields = { ...labels, id, title: picked.name, file: file.name, pages, importedAt: store.now() };
+      const plan = (await editOrder(store, orderId, (state) => addPlan(state, fields, makeCurrent))).plans.get(id);
+      if (plan) await finish(services, orderId, plan, task);
+      return id;
+    } catch (error) {
+      await discardFiles(services, await discardPlan(services, orderId, id), [file.name]);
+      throw error;
+    }
+  });
+}
+
+export function unfinishedPlans({ plans }: OrderState): Plan[] {
+  return [...plans.values()].filter(({ hasText }) => hasText === undefined);
+}
+
+/** Finishes the imports that the app was closed in. One that cannot be finished is removed. */
+export function finishImports(services: PlanServices, orderId: string): Promise<void> {
+  return inTurn(services.store, async () => {
+    for (const plan of unfinishedPlans(await readOrder(services.store, orderId)))
+      await finish(services, orderId, plan, unwatched).catch(async (error: unknown) => {
+        await discardPlan(services, orderId, plan.id);
+        throw error;
+      });
+  });
 }

@@ -1,15 +1,24 @@
+import type { Frame } from './geometry';
 import type { PageSize } from './plan';
 
-/** A word on a page: its centre from 0 to 1 from the displayed top left, and how it is set. */
-export interface Word {
-  text: string;
-  x: number;
-  y: number;
-  sizePt: number;
-  angleDeg: number;
+/** The closed figure that is drawn around a short phrase. */
+export interface Outline {
+  shape: 'pill' | 'circle' | 'box' | 'hexagon' | 'diamond';
+  heightPt: number;
 }
 
+/** Words that follow each other on one baseline. */
+export interface Phrase extends Frame {
+  text: string;
+  /** Stands for its font and colour. */
+  pen: number;
+  outline?: Outline;
+  /** How it reads if the shorter text that was printed onto it hides what lies beneath. */
+  patched?: string;
+}
+
+/** A page's phrases in the order in which they are painted, in points from its displayed top left. */
 export interface PageText extends PageSize {
   page: number;
-  words: Word[];
+  phrases: Phrase[];
 }

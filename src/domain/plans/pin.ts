@@ -11,10 +11,13 @@ export type Spot = z.infer<typeof spotSchema>;
 const hitSchema = spotSchema.extend({ size: sizeSchema.optional() });
 export type Hit = z.infer<typeof hitSchema>;
 
+/** Where a number was found, likeliest first, and whether the user is asked about it. */
+const matchSchema = z.object({ hits: z.array(hitSchema).min(1), confidence: fraction, ask: z.boolean() });
+export type Match = z.infer<typeof matchSchema>;
+
 /** One door on one plan. Matching writes only `match`, so it cannot move what the user placed. */
 export const pinSchema = z.object({
-  /** Where the number was found, likeliest first. */
-  match: z.object({ hits: z.array(hitSchema).min(1), confidence: fraction, ask: z.boolean() }).optional(),
+  match: matchSchema.optional(),
   /** Where the user put or confirmed it; null once removed. `carried` came from an older version. */
   placed: hitSchema
     .extend({ carried: z.literal(true).optional() })

@@ -19,13 +19,19 @@ export const planSchema = z.object({
   importedAt: z.int(),
   /** False for a scan; absent until its text has been read. */
   hasText: z.boolean().optional(),
+  /** Until its text has been read: its version is then to become the floor's current one. */
+  becomesCurrent: z.literal(true).optional(),
 });
 export type Plan = Readonly<z.infer<typeof planSchema> & { id: string }>;
 
 export const floorSchema = z.object({
   currentVersion: z.string().optional(),
+  /** The version that was current before. Sheets that join the current one later take over its pins too. */
+  previousVersion: z.string().optional(),
   /** Door ids in walking order. */
   route: z.array(z.string()).optional(),
+  /** The route was planned on an older version, and the user has not looked at it since. */
+  routeCarried: z.literal(true).optional(),
 });
 export type Floor = Readonly<z.infer<typeof floorSchema> & { id: string }>;
 

@@ -1,0 +1,87 @@
+import { hasMeasurement } from '../../doors/door';
+import { normaliseNumber } from '../../doors/number';
+import { groupBy } from '../../group-by';
+import { put, type Edit } from '../../merge/edit';
+import { doorByNumber } from '../../order/doors';
+import type { OrderState } from '../../order/state';
+import { pinId, pinOwners, type Pin } from '../pin';
+import type { Place } from '../place-pin';
+import type { Plan } from '../plan';
+import type { Comparison } from './compare';
+import { carryPlace, isSamePlace, type Reading, type SheetPair } from './pair-sheets';
+
+/** The step from one version of a floor to the next. */
+export interface Succession extends Comparison {
+  oldPlans: Plan[];
+  /** The PDFs that take over now. Others of their version may have done so before. */
+  arriving: Reading[];
+}
+
+/** What the user's word on an old pin means for the new version, where the door's number stands at `hits`. */
+function carriedPin(
+  pairs: SheetPair[],
+  { id, placed, match }: Pin,
+  hits: Place[],
+): { planId: string; placed: Pin['placed'] } | undefined {
+  const { planId } = pinOwners(id);
+  if (placed === undefined) return undefined;
+  if (placed === null) {
+    const [likeliest] = hits;
+    const wasRefused = likeliest && match?.hits.some((hit) => isSamePlace(pairs, { ...hit, planId }, likeliest));
+    return wasRefused ? { planId: likeliest.planId, placed: null } : undefined;
+  }
+  const old = { ...placed, planId };
+  const wasOnTag = match?.hits.some(({ page, x, y }) => page === old.page && x === old.x && y === old.y);
+  const sameTag = wasOnTag ? hits.find((hit) => isSamePlace(pairs, old, hit)) : undefined;
+  const place = wasOnTag ? (sameTag ?? hits[0] ?? carryPlace(pairs, old)) : carryPlace(pairs, old);
+  if (!place) return undefined;
+  const { planId: newPlanId, ...hit } = place;
+  // A confirmed tag that is where it was needs no second look.
+  return { planId: newPlanId, placed: sameTag && !placed.carried ? hit : { ...hit, carried: true } };
+}
+
+function carryPins(state: OrderState, { pairs, arriving }: Succession, oldPins: Pin[]): Edit[] {
+  const found = arriving.flatMap(({ plan, findings }) =>
+    findings.matches.flatMap(([key, { hits }]) => hits.map((hit) => ({ key, place: { ...hit, planId: plan.id } }))),
+  );
+  const hitsByKey = groupBy(found, ({ key }) => key);
+  const ontoArriving = pairs.filter(({ after }) => arriving.some(({ plan }) => plan.id === after.planId));
+  return oldPins.flatMap((pin) => {
+    const door = state.doors.get(pinOwners(pin.id).doorId);
+    if (!door) return [];
+    const hits = hitsByKey.get(normaliseNumber(door.number))?.map(({ place }) => place) ?? [];
+    const carried = carriedPin(ontoArriving, pin, hits);
+    const planId = (carried ?? hits[0])?.planId;
+    if (!planId || (!carried && !pin.dismissedSize)) return [];
+    // What the user has already said on the new version stands.
+    const { placed = carried?.placed, dismissedSize = pin.dismissedSize } =
+      state.pins.get(pinId(planId, door.id)) ?? {};
+    return put('pin', pinId(planId, door.id), { placed, dismissedSize });
+  });
+}
+
+function markForRecheck(state: OrderState, { changes, arriving }: Succession): Edit[] {
+  return changes.flatMap(({ kind, number, after }) => {
+    const door = doorByNumber(state, number);
+    const isNews = (kind === 'moved' || kind === 'resized') && arriving.some(({ plan }) => plan.id === after?.planId);
+    return isNews && door && hasMeasurement(door) ? put('door', door.id, { recheck: kind }) : [];
+  });
+}
+
+function markRoutes(state: OrderState, oldPins: Pin[]): Edit[] {
+  const doorIds = new Set(oldPins.map(({ id }) => pinOwners(id).doorId));
+  return [...state.floors.values()]
+    .filter(({ route }) => route?.some((doorId) => doorIds.has(doorId)))
+    .map(({ id }) => put('floor', id, { routeCarried: true }));
+}
+
+/** Brings the user's pins and the route onto a new version, and marks measured doors that it moved or resized. */
+export function carryOver(state: OrderState, succession: Succession): Edit[] {
+  const oldPlanIds = new Set(succession.oldPlans.map(({ id }) => id));
+  const oldPins = [...state.pins.values()].filter(({ id }) => oldPlanIds.has(pinOwners(id).planId));
+  return [
+    ...carryPins(state, succession, oldPins),
+    ...markForRecheck(state, succession),
+    ...markRoutes(state, oldPins),
+  ];
+}

@@ -1,0 +1,71 @@
+import { dequal } from 'dequal';
+import { naturalKey, normaliseNumber, sortByKey } from '../../doors/number';
+import { groupBy } from '../../group-by';
+import type { Place } from '../place-pin';
+import { isSamePlace, pairSheets, type Reading, type SheetPair } from './pair-sheets';
+
+export const CHANGE_KINDS = ['added', 'removed', 'moved', 'resized'] as const;
+
+/** A door that both moved and changed size has two of these. */
+export interface DoorChange {
+  kind: (typeof CHANGE_KINDS)[number];
+  /** As the list writes it, or the plan for a door that is not listed. */
+  number: string;
+  /** Null for an added door. */
+  before: Place | null;
+  /** Null for a removed door. */
+  after: Place | null;
+}
+
+export interface Comparison {
+  /** False if either version is a scan. There are then no changes, and the sheets are laid edge to edge. */
+  readable: boolean;
+  pairs: SheetPair[];
+  changes: DoorChange[];
+}
+
+/** Each number's places, the likeliest first. */
+function tagsOf(version: Reading[]) {
+  const tags = version.flatMap(({ plan: { id: planId }, findings: { matches, unlisted } }) => [
+    ...matches.flatMap(([number, { hits, confidence }]) =>
+      hits.map((hit) => ({ number, confidence, place: { ...hit, planId } })),
+    ),
+    ...unlisted.map(({ number, hit }) => ({ number, confidence: 1, place: { ...hit, planId } })),
+  ]);
+  return groupBy(
+    tags.sort((a, b) => b.confidence - a.confidence),
+    ({ number }) => normaliseNumber(number),
+  );
+}
+
+function changesOf(pairs: SheetPair[], olds: Place[], news: Place[]): Omit<DoorChange, 'number'>[] {
+  // A number that stands in several places has not moved while one of them is where it was.
+  const [stayed] = olds.flatMap((old) => news.filter((now) => isSamePlace(pairs, old, now)).map((now) => [old, now]));
+  const [before = null, after = null] = stayed ?? [olds[0], news[0]];
+  if (!before || !after) return [{ kind: before ? 'removed' : 'added', before, after }];
+  const resized = before.size && after.size && !dequal(before.size, after.size);
+  return CHANGE_KINDS.filter((kind) => (kind === 'moved' && !stayed) || (kind === 'resized' && resized)).map(
+    (kind) => ({ kind, before, after }),
+  );
+}
+
+/** A scan can carry a line of real text, such as a stamp or the scanner's name. It has nothing in common with a drawing. */
+function isReadable(version: Reading[]): boolean {
+  return version.every(({ surveys }) => surveys.some(({ hasText }) => hasText));
+}
+
+export function compareReadings(oldVersion: Reading[], newVersion: Reading[], numbers: readonly string[]): Comparison {
+  const pairs = pairSheets(oldVersion, newVersion);
+  if (!isReadable(oldVersion) || !isReadable(newVersion)) return { readable: false, pairs, changes: [] };
+
+  const listed = new Map(numbers.map((number) => [normaliseNumber(number), number]));
+  const [olds, news] = [tagsOf(oldVersion), tagsOf(newVersion)];
+  const changes = [...new Map([...olds, ...news])].flatMap(([key, [tag]]) => {
+    const placesIn = (tags: typeof olds) => tags.get(key)?.map(({ place }) => place) ?? [];
+    return changesOf(pairs, placesIn(olds), placesIn(news)).map((change) => ({
+      ...change,
+      number: listed.get(key) ?? tag.number,
+    }));
+  });
+  return { readable: true, pairs, changes: sortByKey(changes, ({ number }) => naturalKey(number)) };
+}

@@ -1,4 +1,6 @@
+import { keepForOffline } from './adapters/browser/offline';
 import { createBrowserPorts } from './adapters/browser/ports';
 import { mountApp } from './src/App';
 
 mountApp(createBrowserPorts());
+keepForOffline();

@@ -13,6 +13,7 @@ export default defineConfig({
   use: {
     baseURL: PRODUCT,
     locale: 'en-GB',
+    serviceWorkers: 'block',
     actionTimeout: 15_000,
     screenshot: 'only-on-failure',
     launchOptions: { executablePath: chromiumPath() },

@@ -1,6 +1,6 @@
 import type { Bytes, FileStore, LocalFile } from '../ports';
 
-const OUTBOX = 'outbox';
+export const OUTBOX = 'outbox';
 
 /** File systems allow 255 bytes, and a character can take four. */
 const LONGEST_PART = 40;

@@ -10,8 +10,9 @@ import { MD3DarkTheme, MD3LightTheme, PaperProvider, Portal, type MD3Theme } fro
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { ConfirmProvider } from './confirm';
 import { Layer, LayersProvider } from './layers';
+import { palettes, type Palette } from './palettes';
 import { TaskProvider } from './tasks';
-import { fonts, palettes, useScheme, type Palette } from './theme';
+import { fonts, useScheme } from './theme';
 import { ToastProvider } from './toast';
 
 const FONT_FILES = {

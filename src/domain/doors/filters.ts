@@ -33,8 +33,14 @@ export const DOOR_FILTERS = {
 
 export type DoorFilter = keyof typeof DOOR_FILTERS;
 
-/** What the user is shown before calling an order done. */
-export const OPEN_MATTERS = ['unmeasured', 'incomplete', 'openDeviation', 'recheck', 'obstructed', 'conflict'] as const;
+const OPEN_MATTERS = ['unmeasured', 'incomplete', 'openDeviation', 'recheck', 'obstructed', 'conflict'] as const;
+
+/** What the user is shown before calling an order done or exporting it. */
+export function openMatters(state: OrderState): { matter: DoorFilter; count: number }[] {
+  return OPEN_MATTERS.map((matter) => ({ matter, count: DOOR_FILTERS[matter](state).length })).filter(
+    ({ count }) => count > 0,
+  );
+}
 
 const searchTextOf = memoize((door: Door) => {
   const { type, room, floor } = nominalOf(door);

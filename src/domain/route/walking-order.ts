@@ -19,10 +19,6 @@ function distance(from: Place | undefined, to: Place | undefined): number {
   return Math.sqrt(dx * dx + dy * dy);
 }
 
-export function walkLength(walk: Place[]): number {
-  return walk.reduce((sum, place, i) => sum + distance(place, walk[i + 1]), 0);
-}
-
 export function nearestNeighbour<P extends Place>(places: P[]): P[] {
   const left = new Set(places);
   const walk: P[] = [];

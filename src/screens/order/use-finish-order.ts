@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { DOOR_FILTERS, OPEN_MATTERS } from '../../domain/doors/filters';
+import { openMatters } from '../../domain/doors/filters';
 import { markDone } from '../../domain/order/progress';
 import type { OrderState } from '../../domain/order/state';
 import { useEdit } from '../../hooks/order';
@@ -12,10 +12,9 @@ export function useFinishOrder(state: OrderState): () => void {
   const confirm = useConfirm();
   const edit = useEdit(state.order.id);
   return useAction(async () => {
-    const open = OPEN_MATTERS.flatMap((matter) => {
-      const count = DOOR_FILTERS[matter](state).length;
-      return count > 0 ? `• ${t(`doors.filter.${matter}`)}: ${t('door.count', { count })}` : [];
-    });
+    const open = openMatters(state).map(
+      ({ matter, count }) => `• ${t(`doors.filter.${matter}`)}: ${t('door.count', { count })}`,
+    );
     const summary = open.length > 0 ? [t('orders.stillOpen'), ...open].join('\n') : t('orders.nothingOpen');
     const message = `${summary}\n\n${t('orders.reopens')}`;
     if (await confirm({ title: t('orders.finishTitle'), message, action: t('orders.finish') })) edit(markDone);

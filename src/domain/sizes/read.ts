@@ -101,7 +101,7 @@ export function readFigurePair(text: string): [Figure, Figure] | null {
 }
 
 /** Below this an opening is no door, not even a hatch: `17/29` is a stair's rise and going. */
-const SMALLEST_DOOR_MM = 300;
+export const SMALLEST_DOOR_MM = 300;
 
 /** No door is lower, so a second figure below this is a British width. */
 const LOWEST_HEIGHT_MM = 1500;

@@ -1,3 +1,56 @@
-export const en = {};
+export const en = {
+  name: 'Door list',
+  // The import knows an export by these headers.
+  column: {
+    width: 'Measured width (mm)',
+    height: 'Measured height (mm)',
+    wall: 'Measured wall (mm)',
+    widthPoints: 'Width points (mm)',
+    heightPoints: 'Height points (mm)',
+    wallPoints: 'Wall points (mm)',
+    widthDeviation: 'Width deviation (mm)',
+    heightDeviation: 'Height deviation (mm)',
+    wallDeviation: 'Wall deviation (mm)',
+    status: 'Survey status',
+    listing: 'Added or removed',
+    source: 'Source',
+    datum: 'Height datum',
+    basis: 'Size basis',
+    changes: 'Changes',
+    decision: 'Decision',
+    report: 'Site report',
+    notes: 'Site notes',
+  },
+  basis: '{{name}} (opening {{width}} × {{height}} mm)',
+  accepted: 'Deviation accepted',
+  reported: 'Reported',
+  issue: 'Issue',
+};
 
-export const de: typeof en = {};
+export const de: typeof en = {
+  name: 'Türliste',
+  column: {
+    width: 'Gemessene Breite (mm)',
+    height: 'Gemessene Höhe (mm)',
+    wall: 'Gemessene Wand (mm)',
+    widthPoints: 'Messpunkte Breite (mm)',
+    heightPoints: 'Messpunkte Höhe (mm)',
+    wallPoints: 'Messpunkte Wand (mm)',
+    widthDeviation: 'Abweichung Breite (mm)',
+    heightDeviation: 'Abweichung Höhe (mm)',
+    wallDeviation: 'Abweichung Wand (mm)',
+    status: 'Aufmaßstatus',
+    listing: 'Ergänzt oder entfallen',
+    source: 'Quelle',
+    datum: 'Höhenbezug',
+    basis: 'Maßbezug',
+    changes: 'Änderungen',
+    decision: 'Entscheidung',
+    report: 'Baustellenbericht',
+    notes: 'Notizen vor Ort',
+  },
+  basis: '{{name}} (Öffnung {{width}} × {{height}} mm)',
+  accepted: 'Abweichung akzeptiert',
+  reported: 'Im Bericht',
+  issue: 'Mangel',
+};

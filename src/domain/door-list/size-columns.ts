@@ -1,0 +1,87 @@
+import { readFigure, readFigurePair } from '../sizes/read';
+import { best } from './best';
+import { SIZE_KINDS, type SizeKind } from './list';
+
+/** A column as the mapping judges it: what its header means, and some of its cells. */
+export interface Candidate {
+  index: number;
+  meaning: string;
+  cells: string[];
+}
+
+const SIZE_WORDS =
+  /^(?:(?:width|height|size|thickness|door|element|modular|structural|frame|leaf|clear|opening|unknown) ?)+$/;
+
+/** Which of the door's own dimensions a header names. "Sill Height" and "Wall Width" name none. */
+export function dimensionIn(meaning: string): 'width' | 'height' | 'both' | undefined {
+  // "Type" stands before each parameter of a type in some exports, and "nach DIN" after a size.
+  if (!SIZE_WORDS.test(meaning.replace(/^type (?=\w)| (?:to )?handing$/g, ''))) return undefined;
+  const [width, height] = [meaning.includes('width'), meaning.includes('height')];
+  if (width !== height) return width ? 'width' : 'height';
+  return width || /size|structural|modular|clear|opening$/.test(meaning) ? 'both' : undefined;
+}
+
+/** In this order, since a "Clear Opening" is no wall opening and a "lichte Rohbaubreite" is one. */
+export function sizeKindOf(meaning: string): SizeKind {
+  if (meaning.includes('modular')) return 'modular';
+  if (meaning.includes('structural')) return 'opening';
+  return (['clear', 'frame', 'leaf', 'opening'] as const).find((kind) => meaning.includes(kind)) ?? 'unspecified';
+}
+
+export function orderIn(meaning: string): 'widthFirst' | 'heightFirst' | undefined {
+  if (/width.*height/.test(meaning)) return 'widthFirst';
+  return /height.*width/.test(meaning) ? 'heightFirst' : undefined;
+}
+
+interface SizeColumn {
+  index: number;
+  kind: SizeKind;
+  /** Its header has a word that is not understood, so it may be the size of something else. */
+  doubtful: boolean;
+  sizeCount: number;
+}
+
+type Pair = [width: SizeColumn, height: SizeColumn];
+
+function columnsOf(candidates: Candidate[], dimension: ReturnType<typeof dimensionIn>): SizeColumn[] {
+  const holdsSize = dimension === 'both' ? readFigurePair : (cell: string) => readFigure(cell)?.value;
+  return candidates
+    .filter(({ meaning }) => dimensionIn(meaning) === dimension)
+    .slice(0, 50)
+    .map(({ index, meaning, cells }) => ({
+      index,
+      kind: sizeKindOf(meaning),
+      doubtful: meaning.includes('unknown'),
+      sizeCount: cells.filter((cell) => holdsSize(cell)).length,
+    }));
+}
+
+function pairsOf(widths: SizeColumn[], heights: SizeColumn[]): Pair[] {
+  const lacks = (columns: SizeColumn[], kind: SizeKind) => !columns.some((column) => column.kind === kind);
+  // "Rohbaubreite" goes with a plain "Höhe" where neither has a partner of its own kind.
+  const match = (width: SizeColumn, height: SizeColumn) =>
+    width.kind === height.kind || (lacks(heights, width.kind) && lacks(widths, height.kind));
+  return widths.flatMap((width) =>
+    heights.filter((height) => match(width, height)).map((height): Pair => [width, height]),
+  );
+}
+
+function rankOf({ kind, doubtful }: SizeColumn): number {
+  return doubtful && kind === 'unspecified' ? SIZE_KINDS.length : SIZE_KINDS.indexOf(kind) + (doubtful ? 0.5 : 0);
+}
+
+/** The width and the height, of one kind and as near to the wall opening as the list has them. */
+export function proposeSizeColumns(candidates: Candidate[]): { widthMm?: number; heightMm?: number } {
+  const [widths, heights] = [columnsOf(candidates, 'width'), columnsOf(candidates, 'height')];
+  const shared = columnsOf(candidates, 'both').filter(({ sizeCount }) => sizeCount > 0);
+  const pairs = [...pairsOf(widths, heights), ...shared.map((column): Pair => [column, column])];
+
+  // Revit has rough sizes for every door, and leaves them empty unless the family sets them.
+  const doorsIn = ([width, height]: Pair) => Math.min(width.sizeCount, height.sizeCount);
+  const most = Math.max(...pairs.map(doorsIn));
+  const filled = pairs.filter((pair) => 2 * doorsIn(pair) >= most);
+
+  const scoreOf = (pair: Pair) => -10 * Math.min(...pair.map(rankOf)) - Math.max(...pair.map(rankOf));
+  const [width, height] = best(filled, scoreOf) ?? [widths[0], heights[0]];
+  return { ...(width && { widthMm: width.index }), ...(height && { heightMm: height.index }) };
+}

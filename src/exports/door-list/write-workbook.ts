@@ -1,0 +1,59 @@
+import { rangeRef, writeXlsx, type CellStyle } from 'hucre/xlsx';
+import { unpack } from '../../lists/parcels';
+import type { Bytes } from '../../ports';
+import { valueOf, type Sheet, type SheetCell, type SheetValue, type Tint } from './sheet';
+
+const filled = (rgb: string, bold = false): CellStyle => ({
+  fill: { type: 'pattern', pattern: 'solid', fgColor: { rgb } },
+  font: { name: 'Calibri', size: 11, bold },
+});
+
+const TINTS: Record<Tint, CellStyle> = {
+  ok: filled('E3F4E8'),
+  warning: filled('FFE49E', true),
+  error: filled('FAC4BF', true),
+  changed: filled('CFE0FC', true),
+};
+const HEADER: CellStyle = { ...filled('E4E7EA', true), alignment: { wrapText: true, vertical: 'top' } };
+
+/** With this format a cell stays text when the office edits it. */
+const TEXT: CellStyle = { numFmt: '@' };
+
+/** The number that is written exactly so. 1.10 and 007 are not, and stay text. */
+function numberIn(value: SheetValue, decimalMark: string): number | undefined {
+  if (typeof value === 'number') return value;
+  const number = Number(value.replace(decimalMark, '.'));
+  return /^-?[\d.,]{1,11}$/.test(value) && String(number).replace('.', decimalMark) === value ? number : undefined;
+}
+
+function widthFor(header: string, values: SheetValue[]): number {
+  const texts = [...header.split(' '), ...values.slice(0, 1000).map(String)];
+  return Math.min(50, 3 + Math.max(8, ...texts.map(({ length }) => length)));
+}
+
+export async function writeWorkbook({ name, columns, decimalMark, parcels }: Sheet): Promise<Bytes> {
+  const rows = parcels.flatMap(unpack);
+  const values = columns.map((_, column) =>
+    rows.map((row) => valueOf(row[column] ?? '')).filter((value) => value !== ''),
+  );
+  const isNumeric = columns.map(
+    ({ isText }, column) => !isText && values[column]?.every((value) => numberIn(value, decimalMark) !== undefined),
+  );
+
+  function cellOf(cell: SheetCell, column: number) {
+    const written = valueOf(cell);
+    const value = written === '' ? null : isNumeric[column] ? (numberIn(written, decimalMark) ?? null) : written;
+    const format = typeof value === 'string' ? TEXT : undefined;
+    const style = typeof cell === 'object' ? { ...format, ...TINTS[cell.tint] } : format;
+    return style ? { value, style } : value;
+  }
+
+  const sheet = {
+    name,
+    columns: columns.map(({ header }, column) => ({ width: widthFor(header, values[column] ?? []) })),
+    rows: [columns.map(({ header }) => ({ value: header, style: HEADER })), ...rows.map((row) => row.map(cellOf))],
+    freezePane: { rows: 1 },
+    autoFilter: { range: rangeRef(0, 0, rows.length, columns.length - 1) },
+  };
+  return new Uint8Array(await writeXlsx({ sheets: [sheet] }));
+}

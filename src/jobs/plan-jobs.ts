@@ -3,6 +3,7 @@ import { matchPlan } from '../domain/plans/matching/match';
 import { indexNumbers } from '../domain/plans/matching/numbers';
 import { surveyPage, type Survey } from '../domain/plans/matching/survey';
 import type { PageText } from '../domain/plans/page-text';
+import { suggest } from '../domain/plans/suggestions';
 import { compareReadings } from '../domain/plans/versions/compare';
 import type { JobTools } from './tools';
 
@@ -16,5 +17,6 @@ export function planJobs(_tools: JobTools) {
     },
     matchPlan,
     compareReadings,
+    suggest,
   };
 }

@@ -5,17 +5,23 @@ import { AppError } from '../domain/errors';
 import { put } from '../domain/merge/edit';
 import type { OrderState } from '../domain/order/state';
 import { pinMatches } from '../domain/plans/pin-matches';
-import { floorId, MAX_PLAN_BYTES, type Plan } from '../domain/plans/plan';
-import { addPlan } from '../domain/plans/versions/floors';
+import { floorId, MAX_PLAN_BYTES, type PageSize, type Plan } from '../domain/plans/plan';
+import { addPlan, removePlan } from '../domain/plans/versions/floors';
 import { stopIfCancelled, unwatched, type Task } from '../domain/task';
 import type { LocalFile } from '../ports';
 import { inTurn } from './in-turn';
 import { readPlans, type PlanServices } from './read-plan';
-import { discardPlan, prepareTakeOver } from './versions';
+import { prepareTakeOver } from './versions';
 
 export interface PlanLabels extends Pick<Plan, 'floorLabel' | 'versionLabel'> {
   /** False keeps the floor's current version, as when an older issue is imported for comparing. */
   makeCurrent?: boolean;
+}
+
+/** Gives the PDF's pages, or refuses a file that is too large, damaged or protected by a password. */
+export async function checkPlanFile({ planText }: PlanServices, picked: LocalFile): Promise<PageSize[]> {
+  if (picked.size > MAX_PLAN_BYTES) throw new AppError('planTooLarge');
+  return planText.pageSizes(picked.uri);
 }
 
 async function pinFirstSheet(services: PlanServices, state: OrderState, plan: Plan): Promise<void> {
@@ -52,19 +58,18 @@ export function importPlan(
   { makeCurrent = true, ...labels }: PlanLabels,
   task: Task,
 ): Promise<string> {
-  const { store, files, planText } = services;
+  const { store, files } = services;
   return inTurn(store, async () => {
-    if (picked.size > MAX_PLAN_BYTES) throw new AppError('planTooLarge');
+    const pages = await checkPlanFile(services, picked);
     const file = await addFile(services, orderId, await files.read(picked), 'pdf');
     const id = store.newId();
     try {
-      const pages = await planText.pageSizes(file.uri);
       const fields = { ...labels, id, title: picked.name, file: file.name, pages, importedAt: store.now() };
       const plan = (await editOrder(store, orderId, (state) => addPlan(state, fields, makeCurrent))).plans.get(id);
       if (plan) await finish(services, orderId, plan, task);
       return id;
     } catch (error) {
-      await discardFiles(services, await discardPlan(services, orderId, id), [file.name]);
+      await discardFiles(services, await editOrder(store, orderId, (state) => removePlan(state, id)), [file.name]);
       throw error;
     }
   });
@@ -74,13 +79,10 @@ export function unfinishedPlans({ plans }: OrderState): Plan[] {
   return [...plans.values()].filter(({ hasText }) => hasText === undefined);
 }
 
-/** Finishes the imports that the app was closed in. One that cannot be finished is removed. */
+/** Finishes the imports that the app was closed in. During an import it waits, and then finds nothing to do. */
 export function finishImports(services: PlanServices, orderId: string): Promise<void> {
   return inTurn(services.store, async () => {
     for (const plan of unfinishedPlans(await readOrder(services.store, orderId)))
-      await finish(services, orderId, plan, unwatched).catch(async (error: unknown) => {
-        await discardPlan(services, orderId, plan.id);
-        throw error;
-      });
+      await finish(services, orderId, plan, unwatched);
   });
 }

@@ -57,6 +57,6 @@ export function makeVersionCurrent(
 }
 
 /** Deletes a plan with its pins, its text and its file. */
-export function discardPlan(services: PlanServices, orderId: string, planId: string): Promise<OrderState> {
-  return editAndDiscard(services, orderId, (state) => removePlan(state, planId));
+export function deletePlan(services: PlanServices, orderId: string, planId: string): Promise<OrderState> {
+  return inTurn(services.store, () => editAndDiscard(services, orderId, (state) => removePlan(state, planId)));
 }

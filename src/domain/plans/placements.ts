@@ -64,3 +64,10 @@ export function currentPlacements(state: OrderState): ReadonlyMap<string, Placem
 export function floorLabelOf(state: OrderState, door: Door): string {
   return nominalOf(door).floor || (currentPlacements(state).get(door.id)?.plan.floorLabel ?? '');
 }
+
+/** How many of the order's doors have a pin on this plan. */
+export function pinCountOn(state: OrderState, planId: string): number {
+  return placementsOn(state, planId).filter(
+    ({ doorId }) => state.doors.has(doorId) && !state.doors.get(doorId)?.dropped,
+  ).length;
+}

@@ -1,3 +1,104 @@
-export const en = {};
+export const en = {
+  title: 'Review pins',
+  tab: { questions: 'To confirm', unplaced: 'No pin', unlisted: 'Not listed' },
+  sheet: 'sheet {{page}}',
+  reason: {
+    repeated: 'The number appears {{times}} times. Which one is the door?',
+    doubtful: 'This may be a room, a dimension or a note. Is it the door?',
+    carried: 'Carried over from the previous version. Is the door still here?',
+  },
+  placesOf: 'Places of {{number}}',
+  showAll: 'Show all {{total}}',
+  confirm: 'Confirm',
+  confirmAll: 'Confirm all',
+  notHere: 'Not here',
+  showOnPlan: 'Show on plan',
+  noQuestionsTitle: 'Nothing to confirm',
+  noQuestionsMessage: 'Numbers that appear more than once on the plans, or look doubtful, are listed here.',
 
-export const de: typeof en = {};
+  nearMiss: 'The plan says {{number}}',
+  pinHere: 'Pin here',
+  placeManually: 'Place manually',
+  allPlacedTitle: 'Every door has a pin',
+  allPlacedMessage: 'Doors whose number is not found are listed here, with similar numbers from the plans.',
+
+  addAsDoor: 'Add as door',
+  allListedTitle: 'No other door tags found',
+  allListedMessage: 'Tags on the plans that look like door numbers but are not in the list are shown here.',
+
+  checkPin: 'Check the pin',
+  pinUnconfirmed: 'The pin is not confirmed',
+  pinUnconfirmedMessage: 'Check on the plan that this is the right door before you measure.',
+
+  size: {
+    title: 'Size check',
+    summary: 'List against plan',
+    result: { same: 'Same', otherBasis: 'Same on another basis', differs: 'Differs', notStated: 'Not stated' },
+    list: 'List',
+    plan: 'Plan',
+    take: 'Take the plan’s size',
+    keep: 'Keep the list’s',
+    kept: 'List’s size kept',
+    taken: '{{number}} is now {{size}}.',
+    converted: 'On this order’s size basis, the plan’s size is {{size}}.',
+    noneTitle: 'No differences',
+    noneMessage: 'Where a plan states a size at a door, it is checked against the list.',
+    differsTitle: 'The plan states {{size}}',
+    differsMessage: 'The list says {{size}}.',
+  },
+};
+
+export const de: typeof en = {
+  title: 'Pins prüfen',
+  tab: { questions: 'Offen', unplaced: 'Ohne Pin', unlisted: 'Nur im Plan' },
+  sheet: 'Blatt {{page}}',
+  reason: {
+    repeated: 'Die Nummer kommt {{times}}-mal vor. Welche Stelle ist die Tür?',
+    doubtful: 'Das kann ein Raum, ein Maß oder eine Notiz sein. Ist es die Tür?',
+    carried: 'Aus dem vorigen Planstand übernommen. Ist die Tür noch hier?',
+  },
+  placesOf: 'Fundstellen von {{number}}',
+  showAll: 'Alle {{total}} anzeigen',
+  confirm: 'Bestätigen',
+  confirmAll: 'Alle bestätigen',
+  notHere: 'Nicht hier',
+  showOnPlan: 'Im Plan zeigen',
+  noQuestionsTitle: 'Nichts zu bestätigen',
+  noQuestionsMessage: 'Hier stehen Nummern, die in den Plänen mehrfach vorkommen oder zweifelhaft sind.',
+
+  nearMiss: 'Im Plan steht {{number}}',
+  pinHere: 'Pin hier setzen',
+  placeManually: 'Von Hand setzen',
+  allPlacedTitle: 'Jede Tür hat einen Pin',
+  allPlacedMessage: 'Hier stehen Türen, deren Nummer nicht gefunden wird, mit ähnlichen Nummern aus den Plänen.',
+
+  addAsDoor: 'Als Tür ergänzen',
+  allListedTitle: 'Keine weiteren Türnummern gefunden',
+  allListedMessage: 'Hier stehen Beschriftungen aus den Plänen, die wie Türnummern aussehen, aber in der Liste fehlen.',
+
+  checkPin: 'Pin prüfen',
+  pinUnconfirmed: 'Der Pin ist nicht bestätigt',
+  pinUnconfirmedMessage: 'Prüfen Sie vor dem Messen im Plan, ob dies die richtige Tür ist.',
+
+  size: {
+    title: 'Maßabgleich',
+    summary: 'Liste und Plan',
+    result: {
+      same: 'Gleich',
+      otherBasis: 'Gleich bei anderer Maßart',
+      differs: 'Abweichend',
+      notStated: 'Ohne Angabe',
+    },
+    list: 'Liste',
+    plan: 'Plan',
+    take: 'Planmaß übernehmen',
+    keep: 'Listenmaß behalten',
+    kept: 'Listenmaß behalten',
+    taken: '{{number}} hat jetzt {{size}}.',
+    converted: 'In der Maßart dieses Auftrags ist das Planmaß {{size}}.',
+    noneTitle: 'Keine Unterschiede',
+    noneMessage: 'Wo ein Plan an einer Tür ein Maß nennt, wird es mit der Liste abgeglichen.',
+    differsTitle: 'Im Plan steht {{size}}',
+    differsMessage: 'Die Liste nennt {{size}}.',
+  },
+};

@@ -51,6 +51,10 @@ export function versionsOf(state: OrderState, floor: string): Version[] {
   return floorsWithVersions(state).find(({ id }) => id === floor)?.versions ?? [];
 }
 
+export function versionNamed(versions: Version[], typed: string): Version | undefined {
+  return versions.find(({ label }) => normaliseNumber(label) === normaliseNumber(typed));
+}
+
 export function plansOfVersion(state: OrderState, floor: string, versionLabel: string | undefined): Plan[] {
   return versionsOf(state, floor).find(({ label }) => label === versionLabel)?.plans ?? [];
 }
@@ -59,7 +63,7 @@ export function plansOfVersion(state: OrderState, floor: string, versionLabel: s
 export function addPlan(state: OrderState, { id, ...plan }: Plan, makeCurrent: boolean): Edit[] {
   const floor = floorId(plan.floorLabel);
   const versions = versionsOf(state, floor);
-  const joined = versions.find(({ label }) => normaliseNumber(label) === normaliseNumber(plan.versionLabel));
+  const joined = versionNamed(versions, plan.versionLabel);
   const versionLabel = joined?.label ?? plan.versionLabel;
   const becomesCurrent = makeCurrent || joined?.isCurrent ? true : undefined;
   return [

@@ -1,12 +1,11 @@
-import { createOrder, editOrder } from '../../src/data/write-order';
-import { listedDoorId } from '../../src/domain/doors/number';
-import { put } from '../../src/domain/merge/edit';
+import { createOrder } from '../../src/data/write-order';
 import { settingsSchema } from '../../src/domain/settings';
 import type { Task } from '../../src/domain/task';
 import { writeToOutbox } from '../../src/exports/outbox';
 import { importPlan } from '../../src/plans/import-plan';
 import type { PlanServices } from '../../src/plans/match-plans';
-import { makeBuilding, type Scale } from './building';
+import { importListAsProposed } from '../import-as-proposed';
+import { doorListOf, makeBuilding, type Scale } from './building';
 import { drawPlan } from './drawing';
 
 /** Brings a made-up building in the way a user would bring a real one. Gives the order's id. */
@@ -15,13 +14,8 @@ export async function loadSampleOrder(services: PlanServices, scale: Scale, task
   const storeys = makeBuilding(scale);
   const { thresholds } = settingsSchema.parse({});
   const { order } = await createOrder(store, { name: 'Health centre', siteLabel: 'North wing', thresholds });
-  await editOrder(store, order.id, () =>
-    storeys
-      .flatMap(({ rooms }) => rooms)
-      .map(({ door: { number, leftMm, ...nominal } }, listIndex) =>
-        put('door', listedDoorId(number), { number, listIndex, original: { nominal, row: { listId: '', cells: [] } } }),
-      ),
-  );
+  const list = await writeToOutbox(files, 'Doors.csv', new TextEncoder().encode(doorListOf(storeys)));
+  await importListAsProposed(services, order.id, list);
   for (const storey of storeys) {
     const file = await writeToOutbox(files, `${storey.label}.pdf`, await drawPlan([storey]));
     await importPlan(services, order.id, file, { floorLabel: storey.label, versionLabel: 'A' }, task);

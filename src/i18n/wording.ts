@@ -1,6 +1,6 @@
 import { nominalOf, reportDotOf, type Door, type Nominal, type NominalField } from '../domain/doors/door';
 import type { Assessment } from '../domain/measuring/assessment';
-import type { Dimension } from '../domain/measuring/measurement';
+import type { Dimension, Measurement } from '../domain/measuring/measurement';
 import type { Language } from '../domain/settings';
 import { formatFigure, formatLength, type DisplayUnit, type Notation } from '../domain/sizes/format';
 import type { Size } from '../domain/sizes/millimetres';
@@ -43,6 +43,14 @@ function createWording(language: Language, unit: DisplayUnit) {
     moment: (at: number) => moments.format(at),
     /** "885 × 2010 mm" */
     size: ({ widthMm, heightMm }: Size) => `${figure(widthMm)} × ${length(heightMm)}`,
+    /** "2180 − 80 = 2100" */
+    sum: (readingMm: number, offsetMm: number) =>
+      `${figure(readingMm)} ${offsetMm > 0 ? '+' : '−'} ${figure(Math.abs(offsetMm))} = ${figure(readingMm + offsetMm)}`,
+    /** "laser", or "from T-02, Width" */
+    provenance: ({ source, origin }: Measurement) =>
+      origin
+        ? t('position.from', { number: origin.doorNumber, dimension: t(`door.dimension.${origin.dimension}`) })
+        : t(`door.source.${source}`),
     /** "15 mm too narrow" */
     deviation: (dimension: Dimension, deviationMm: number) =>
       deviationMm === 0

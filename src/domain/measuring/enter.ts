@@ -4,12 +4,24 @@ import { put, type Edit } from '../merge/edit';
 import type { OrderState } from '../order/state';
 import type { Settings } from '../settings';
 import { isInRange } from '../sizes/millimetres';
-import { dimensionOf, POINTS, type Datum, type Measurement, type Method, type Point } from './measurement';
+import {
+  dimensionOf,
+  POINTS,
+  type Datum,
+  type Dimension,
+  type Measurement,
+  type Method,
+  type Point,
+} from './measurement';
 import { doorsOnSameFloor, methodOf } from './method';
 import { buildUpFromDownward, offsetFor, withReference } from './reference';
 
 /** Where a reading can go: a point, or the reading from the metre mark down to the raw floor. */
 export type Target = Point | 'downward';
+
+export function dimensionOfTarget(target: Target): Dimension {
+  return target === 'downward' ? 'height' : dimensionOf(target);
+}
 
 export type Site = Pick<Settings, 'defaultBuildUpMm' | 'referenceMarkMm'>;
 

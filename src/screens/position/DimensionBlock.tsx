@@ -1,12 +1,13 @@
 import type { ReactNode } from 'react';
+import type { ViewProps } from 'react-native';
 import { assess, expectedMm, levelAt } from '../../domain/measuring/assessment';
-import type { Target } from '../../domain/measuring/enter';
-import { dimensionOf, type Dimension, type Method } from '../../domain/measuring/measurement';
+import { dimensionOfTarget, type Target } from '../../domain/measuring/enter';
+import type { Dimension, Method } from '../../domain/measuring/measurement';
 import { pointsOf } from '../../domain/measuring/method';
 import { useWording } from '../../hooks/settings';
 import { Column, Row } from '../../ui/layout';
 import { Text } from '../../ui/Text';
-import { provenance, sum, targetName, type AtDoor } from './at-door';
+import { targetName, type AtDoor } from './at-door';
 import { Field } from './Field';
 
 interface Props extends AtDoor {
@@ -18,6 +19,7 @@ interface Props extends AtDoor {
   /** Laser, Transfer and Manual, shown under the armed field. */
   sources: ReactNode;
   onChoose: (target: Target) => void;
+  onLayout: ViewProps['onLayout'];
   beside?: ReactNode;
   children?: ReactNode;
 }
@@ -32,6 +34,7 @@ export function DimensionBlock({
   prompt,
   sources,
   onChoose,
+  onLayout,
   beside,
   children,
 }: Props) {
@@ -41,7 +44,7 @@ export function DimensionBlock({
   const wantedMm = expectedMm(door, order, dimension);
   const finding = assess(door, order).findings[dimension];
   return (
-    <Column gap="xs">
+    <Column gap="xs" onLayout={onLayout}>
       <Row wrap gap="none" justify="space-between">
         <Text variant="small" colour="muted">
           <Text variant="caption">{t(`door.dimension.${dimension}`)}</Text>
@@ -63,8 +66,8 @@ export function DimensionBlock({
               caption={points.length > 1 ? t(`door.point.${point}`) : undefined}
               valueMm={taken?.valueMm}
               level={levelAt(door, order, point)}
-              note={taken ? provenance(wording, taken) : point === armed && points.length === 1 ? prompt : ''}
-              sum={taken?.reference && sum(wording, taken.reference.readingMm, taken.reference.offsetMm)}
+              note={taken ? wording.provenance(taken) : point === armed && points.length === 1 ? prompt : ''}
+              sum={taken?.reference && wording.sum(taken.reference.readingMm, taken.reference.offsetMm)}
               armed={point === armed}
               onPress={() => onChoose(point)}
             />
@@ -73,7 +76,7 @@ export function DimensionBlock({
         {beside}
       </Row>
       {children}
-      {armed && (armed === 'downward' ? 'height' : dimensionOf(armed)) === dimension && sources}
+      {armed && dimensionOfTarget(armed) === dimension && sources}
     </Column>
   );
 }

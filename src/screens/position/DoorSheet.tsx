@@ -1,7 +1,7 @@
 import { useDeferredValue, useSyncExternalStore, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { Target } from '../../domain/measuring/enter';
-import type { Measurement } from '../../domain/measuring/measurement';
+import { dimensionOfTarget, type Target } from '../../domain/measuring/enter';
+import type { Dimension, Measurement } from '../../domain/measuring/measurement';
 import { methodOf } from '../../domain/measuring/method';
 import { put } from '../../domain/merge/edit';
 import { useServices } from '../../hooks/services';
@@ -21,6 +21,7 @@ import { Settle } from './Settle';
 import { SourceButtons } from './SourceButtons';
 import { StatusLine } from './StatusLine';
 import { useEntry } from './use-entry';
+import { useKeptInView } from './use-kept-in-view';
 import { useKeypad } from './use-keypad';
 
 /** One door: what is measured comes first, and the rest follows below. */
@@ -32,6 +33,7 @@ export function DoorSheet({ armed, footer, ...at }: AtDoor & { armed: Target | n
   const connected = useSyncExternalStore(meterLink.subscribe, meterLink.isConnected);
   const { enter, changeMethod, edit, question } = useEntry(at);
   const [typed, setTyped] = useKeypad(armed);
+  const [scroller, measure] = useKeptInView(armed && dimensionOfTarget(armed), typed !== null);
   const active = typed !== null ? 'manual' : connected ? 'laser' : null;
 
   const choose = (target: Target) => {
@@ -42,8 +44,10 @@ export function DoorSheet({ armed, footer, ...at }: AtDoor & { armed: Target | n
     setTyped(taken.source === 'manual' ? '' : null);
     enter(taken);
   };
-  const block = {
+  const block = (dimension: Dimension) => ({
     ...at,
+    dimension,
+    onLayout: measure(dimension),
     method,
     armed,
     onChoose: choose,
@@ -57,7 +61,7 @@ export function DoorSheet({ armed, footer, ...at }: AtDoor & { armed: Target | n
         onTransfer={fill}
       />
     ),
-  };
+  });
   // Below the fold, so it need not hold up a reading on its way to the screen.
   const rest = useDeferredValue<ReactNode>(
     <>
@@ -72,14 +76,14 @@ export function DoorSheet({ armed, footer, ...at }: AtDoor & { armed: Target | n
 
   return (
     <>
-      <Page contentContainerStyle={{ padding: space.m, gap: space.m }}>
+      <Page {...scroller} contentContainerStyle={{ padding: space.m, gap: space.m }}>
         <StatusLine {...at} />
         <DoorNotices {...at} edit={edit} />
-        <DimensionBlock {...block} dimension="width" />
-        <DimensionBlock {...block} dimension="height" beside={<BlueFlag method={method} onChange={changeMethod} />}>
+        <DimensionBlock {...block('width')} />
+        <DimensionBlock {...block('height')} beside={<BlueFlag method={method} onChange={changeMethod} />}>
           <Reference door={door} method={method} armed={armed} onChange={changeMethod} onChoose={choose} />
         </DimensionBlock>
-        <DimensionBlock {...block} dimension="wall" />
+        <DimensionBlock {...block('wall')} />
         <Settle {...at} onMeasureAgain={choose} />
         {rest}
       </Page>

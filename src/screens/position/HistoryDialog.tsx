@@ -8,7 +8,7 @@ import { useWording } from '../../hooks/settings';
 import type { Wording } from '../../i18n/wording';
 import { Dialog } from '../../ui/Dialog';
 import { ListRow } from '../../ui/ListRow';
-import { provenance, sum, targetName, type AtDoor } from './at-door';
+import { targetName, type AtDoor } from './at-door';
 
 /** A measurement or a nominal edit in words; null for what else a door records. */
 function describe(wording: Wording, door: Door, { field, value }: Change): { title: string; how: string[] } | null {
@@ -18,8 +18,8 @@ function describe(wording: Wording, door: Door, { field, value }: Change): { tit
     const name = targetName(t, door, door.method, point);
     const taken = value as Measurement | undefined;
     if (!taken) return { title: `${name}: ${t('position.cleared')}`, how: [] };
-    const working = taken.reference ? [sum(wording, taken.reference.readingMm, taken.reference.offsetMm)] : [];
-    return { title: `${name}: ${length(taken.valueMm)}`, how: [provenance(wording, taken), ...working] };
+    const working = taken.reference ? [wording.sum(taken.reference.readingMm, taken.reference.offsetMm)] : [];
+    return { title: `${name}: ${length(taken.valueMm)}`, how: [wording.provenance(taken), ...working] };
   }
   const edited = NOMINAL_FIELDS.find((each) => `edited.${each}` === field);
   if (!edited) return null;

@@ -11,7 +11,6 @@ import { Text } from '../../ui/Text';
 import { CORNER, GLOVED_TARGET, themedStyles } from '../../ui/theme';
 import { Toggle } from '../../ui/Toggle';
 import { Touchable } from '../../ui/Touchable';
-import { sum } from './at-door';
 import { Field } from './Field';
 
 interface Props {
@@ -79,7 +78,7 @@ export function Reference({ door, method, armed, onChange, onChoose }: Reference
             valueMm={door.downward?.readingMm}
             note={
               door.downward &&
-              `${t('door.field.buildUpMm')} ${sum(wording, door.downward.readingMm, -door.downward.markMm)}`
+              `${t('door.field.buildUpMm')} ${wording.sum(door.downward.readingMm, -door.downward.markMm)}`
             }
             armed={armed === 'downward'}
             onPress={() => onChoose('downward')}

@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useEffectEvent, useLayoutEffect } from 'react';
+import { useEffect, useEffectEvent, useLayoutEffect } from 'react';
 import { AppState } from 'react-native';
 import { isInRange } from '../../domain/sizes/millimetres';
 import { useServices } from '../../hooks/services';
@@ -40,10 +40,14 @@ export function OnReading({ armed, enter }: { armed: boolean } & Pick<Entry, 'en
     }),
   );
 
+  const buzz = useEffectEvent(() => tell('error'));
+  useEffect(() => meterLink.onRefused(() => buzz()), [meterLink]);
+
   useLayoutEffect(() => {
     if (!focused) return;
     const shownAt = store.now();
     return meterLink.onReading((reading) => {
+      // A driver can hold a reading back for a moment, in which the user may have gone on to the next door.
       const takenBefore = reading.ts < shownAt && store.now() >= shownAt;
       if (!takenBefore && AppState.currentState !== 'background') take(reading);
     });

@@ -1,4 +1,5 @@
 import type { ComponentType } from 'react';
+import type { Matrix } from './domain/plans/geometry';
 import type { PageText } from './domain/plans/page-text';
 import type { PageSize } from './domain/plans/plan';
 import type { Network } from './handover/network';
@@ -94,6 +95,8 @@ export interface RenderRequest {
   format: 'png' | 'jpeg';
   /** Draws all ink in this one colour. */
   tint?: Rgb;
+  /** Lays the page over another one, which `region` is then a part of. */
+  over?: PageSize & { alignment: Matrix };
 }
 
 export type Rgb = readonly [red: number, green: number, blue: number];

@@ -1,3 +1,5 @@
+import type { Matrix } from '../../src/domain/plans/geometry';
+import type { PageSize } from '../../src/domain/plans/plan';
 import type { PictureRequest, Rgb } from '../../src/ports';
 import type { Pixels } from '../engine/host';
 import type { OpenPage } from './library';
@@ -21,30 +23,43 @@ function applyTint(rgba: Pixels['rgba'], [red, green, blue]: Rgb): void {
   }
 }
 
+/** From points on the displayed page to the image's pixels. */
+function placement(page: PageSize, { region, widthPx, over }: PictureRequest): { matrix: Matrix; heightPx: number } {
+  const { widthPt, heightPt } = over ?? page;
+  const [a, b, c, d, e, f] = over?.alignment ?? [1, 0, 0, 1, 0, 0];
+  const scale = widthPx / (region.width * widthPt);
+  return {
+    matrix: [
+      a * scale,
+      b * scale,
+      c * scale,
+      d * scale,
+      (e - region.x * widthPt) * scale,
+      (f - region.y * heightPt) * scale,
+    ],
+    heightPx: Math.max(1, Math.round(region.height * heightPt * scale)),
+  };
+}
+
 /** The pixels lie in PDFium's memory and are valid until `take` returns. */
 export function renderRegion<Result>(
-  { pdfium, handle, widthPt, heightPt }: OpenPage,
-  { region, widthPx, tint }: PictureRequest,
+  page: OpenPage,
+  request: PictureRequest,
   take: (pixels: Pixels) => Result,
 ): Result {
-  const pageWidthPx = Math.round(widthPx / region.width);
-  const pageHeightPx = Math.round((pageWidthPx * heightPt) / widthPt);
-  const heightPx = Math.max(1, Math.round(region.height * pageHeightPx));
+  const { pdfium, handle } = page;
+  const { widthPx, tint } = request;
+  const { matrix, heightPx } = placement(page, request);
+  const matrixAndClip = Float32Array.of(...matrix, 0, 0, widthPx, heightPx);
   const size = widthPx * heightPx * 4;
   return withMemory(pdfium, size, (address) => {
     const bitmap = pdfium.FPDFBitmap_CreateEx(widthPx, heightPx, FPDFBITMAP_BGRA, address, widthPx * 4);
-    pdfium.FPDFBitmap_FillRect(bitmap, 0, 0, widthPx, heightPx, WHITE);
-    const [left, top] = [-Math.round(region.x * pageWidthPx), -Math.round(region.y * pageHeightPx)];
-    pdfium.FPDF_RenderPageBitmap(
-      bitmap,
-      handle,
-      left,
-      top,
-      pageWidthPx,
-      pageHeightPx,
-      0,
-      FPDF_ANNOT | FPDF_REVERSE_BYTE_ORDER,
-    );
+    heapOf(pdfium).HEAPU8.fill(0xff, address, address + size);
+    withMemory(pdfium, matrixAndClip.byteLength, (floats) => {
+      heapOf(pdfium).HEAPF32.set(matrixAndClip, floats / 4);
+      const clip = floats + 4 * matrix.length;
+      pdfium.FPDF_RenderPageBitmapWithMatrix(bitmap, handle, floats, clip, FPDF_ANNOT | FPDF_REVERSE_BYTE_ORDER);
+    });
     pdfium.FPDFBitmap_Destroy(bitmap);
     const rgba = new Uint8ClampedArray(heapOf(pdfium).HEAPU8.buffer, address, size);
     if (tint) applyTint(rgba, tint);

@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useEffect, useReducer, useState } from 'react';
 import { requireFile } from '../../data/order-files';
 import { useServices } from '../../hooks/services';
 import type { Picture, PictureRequest } from '../../ports';
@@ -8,32 +8,33 @@ export interface Wanted extends Omit<PictureRequest, 'uri'> {
   file: string;
 }
 
-export interface Drawn extends Picture {
-  wanted: Wanted;
+export interface Drawn<For> extends Picture {
+  wanted: For;
 }
 
 /** Draws a part of a plan whenever `wanted` is another object. The last picture stays until the next is there. */
-export function usePicture(wanted: Wanted | null): { drawn?: Drawn; error?: unknown } {
+export function usePicture<For extends Wanted>(wanted: For | null) {
   const { files, planRenderer } = useServices();
-  const [drawn, setDrawn] = useState<Drawn>();
-  const [failure, setFailure] = useState<{ wanted: Wanted; error: unknown }>();
+  const [drawn, setDrawn] = useState<Drawn<For>>();
+  const [attempt, retry] = useReducer((count: number) => count + 1, 0);
+  const [failure, setFailure] = useState<{ wanted: For; attempt: number; error: unknown }>();
 
   useEffect(() => {
     if (!wanted) return;
-    const { orderId, file, ...request } = wanted;
+    const { orderId, file, page, region, widthPx, tint } = wanted;
     const interest = new AbortController();
     requireFile(files, orderId, file)
-      .then(({ uri }) => planRenderer.picture({ ...request, uri }, interest.signal))
+      .then(({ uri }) => planRenderer.picture({ uri, page, region, widthPx, tint }, interest.signal))
       .then(
         (picture) => (interest.signal.aborted ? picture.release() : setDrawn({ ...picture, wanted })),
         (error: unknown) => {
-          if (!interest.signal.aborted) setFailure({ wanted, error });
+          if (!interest.signal.aborted) setFailure({ wanted, attempt, error });
         },
       );
     return () => interest.abort();
-  }, [files, planRenderer, wanted]);
+  }, [files, planRenderer, wanted, attempt]);
 
   useEffect(() => drawn?.release, [drawn]);
 
-  return { drawn, error: failure?.wanted === wanted ? failure.error : undefined };
+  return { drawn, error: failure?.wanted === wanted && failure.attempt === attempt ? failure.error : undefined, retry };
 }

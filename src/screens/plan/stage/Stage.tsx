@@ -1,0 +1,65 @@
+import { useRef, type ReactNode } from 'react';
+import { Platform, StyleSheet, View, type ViewStyle } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { closestSpan, zoomedBy, type ScreenPoint } from '../../../domain/viewer/camera';
+import { themedStyles } from '../../../ui/theme';
+import { DRAG_FROM_DP, useGestures } from './use-gestures';
+import { useMouseAndKeys } from './use-mouse-and-keys';
+import { FIT, ZOOM_STEP, type Viewport } from './use-viewport';
+
+const DOUBLE_TAP_MS = 250;
+const DOUBLE_TAP_REACH_DP = 40;
+
+interface Props {
+  label: string;
+  viewport: Viewport;
+  /** The drawing. */
+  children: ReactNode;
+  /** What lies on the drawing and takes its own taps. */
+  controls?: ReactNode;
+  onTap?: (at: ScreenPoint) => void;
+}
+
+/** The window onto a sheet: fingers, mouse and keys move its camera. */
+export function Stage({ label, viewport, children, controls, onTap }: Props) {
+  const styles = useStyles();
+  const stage = useRef<View>(null);
+  const { frame, settled, glideTo, onLayout } = viewport;
+  const measured = frame.width > 0;
+  const panAndPinch = useGestures(viewport);
+  useMouseAndKeys(stage, viewport);
+
+  const doubleTap = Gesture.Tap()
+    .runOnJS(true)
+    .numberOfTaps(2)
+    .maxDelay(DOUBLE_TAP_MS)
+    .maxDistance(DOUBLE_TAP_REACH_DP)
+    .onStart(({ x, y }) =>
+      glideTo(settled.span > closestSpan(frame) ? zoomedBy(settled, frame, ZOOM_STEP, { left: x, top: y }) : FIT),
+    );
+  const tap = Gesture.Tap()
+    .runOnJS(true)
+    .maxDistance(DRAG_FROM_DP)
+    .onStart(({ x, y }) => onTap?.({ left: x, top: y }));
+
+  return (
+    <GestureDetector gesture={panAndPinch}>
+      <View ref={stage} role="group" aria-label={label} tabIndex={0} onLayout={onLayout} style={styles.stage}>
+        <GestureDetector gesture={Gesture.Exclusive(doubleTap, tap)}>
+          <View collapsable={false} style={styles.drawing}>
+            {measured && children}
+          </View>
+        </GestureDetector>
+        {measured && controls}
+      </View>
+    </GestureDetector>
+  );
+}
+
+// A browser scrolls what is merely hidden to bring a focused pin into view, behind the camera's back.
+const overflow = (Platform.OS === 'web' ? 'clip' : 'hidden') as ViewStyle['overflow'];
+
+const useStyles = themedStyles(({ shade }) => ({
+  stage: { flex: 1, overflow, backgroundColor: shade, outlineOffset: -2 },
+  drawing: { ...StyleSheet.absoluteFill, isolation: 'isolate' },
+}));

@@ -1,0 +1,69 @@
+import { useCallback, useEffectEvent, useLayoutEffect, useMemo, useRef, useState } from 'react';
+import { useWindowDimensions, type LayoutChangeEvent } from 'react-native';
+import { Easing, useSharedValue, withTiming, type SharedValue } from 'react-native-reanimated';
+import { focusedOn, type Camera, type Frame, type PagePoint } from '../../../domain/viewer/camera';
+import type { PageSize } from '../../../domain/plans/plan';
+
+export const FIT: Camera = { x: 0.5, y: 0.5, span: 1 };
+export const ZOOM_STEP = 2;
+
+const GLIDE = { duration: 240, easing: Easing.out(Easing.cubic) };
+
+export interface Viewport {
+  frame: Frame;
+  /** Follows the fingers, without React. */
+  live: SharedValue<Camera>;
+  /** Where the camera last came to rest, or is heading. Pictures and pins are made for this one. */
+  settled: Camera;
+  settle: (camera: Camera) => void;
+  glideTo: (camera: Camera) => void;
+  onLayout: (event: LayoutChangeEvent) => void;
+}
+
+/** A point to go to, each time that its key changes. */
+export interface Focus extends PagePoint {
+  key: unknown;
+}
+
+export function useViewport({ widthPt, heightPt }: PageSize, focus?: Focus): Viewport {
+  const pixelRatio = useWindowDimensions().scale;
+  const [{ width, height }, setSize] = useState({ width: 0, height: 0 });
+  const [settled, settle] = useState(FIT);
+  const live = useSharedValue(FIT);
+  const frame = useMemo(
+    () => ({ widthPt, heightPt, width, height, pixelRatio }),
+    [widthPt, heightPt, width, height, pixelRatio],
+  );
+
+  const glideTo = useCallback(
+    (camera: Camera) => {
+      settle(camera);
+      live.set(withTiming({ ...camera }, GLIDE));
+    },
+    [live],
+  );
+
+  const onLayout = useCallback(({ nativeEvent: { layout } }: LayoutChangeEvent) => {
+    // In a browser, a screen that another covers has no size.
+    if (layout.width > 0 && layout.height > 0) setSize(layout);
+  }, []);
+
+  const measured = width > 0;
+  const shown = useRef(false);
+  const follow = useEffectEvent(() => {
+    if (!focus) return;
+    const camera = focusedOn(settled, frame, focus);
+    if (!shown.current) live.set({ ...camera });
+    glideTo(camera);
+  });
+  useLayoutEffect(() => {
+    if (!measured) return;
+    follow();
+    shown.current = true;
+  }, [measured, focus?.key]);
+
+  return useMemo(
+    () => ({ frame, live, settled, settle, glideTo, onLayout }),
+    [frame, live, settled, glideTo, onLayout],
+  );
+}

@@ -1,5 +1,35 @@
+import { useState } from 'react';
+import { useWording } from '../../hooks/settings';
+import { Screen } from '../../ui/Screen';
+import { Tabs } from '../../ui/Tabs';
 import type { OrderScreenProps } from '../shell/routes';
+import { DoorListExport } from './DoorListExport';
+import { PlanExport } from './PlanExport';
+import { ReportExport } from './ReportExport';
+import type { SharedOptions } from './SharedOptions';
 
-export function ExportScreen(_props: OrderScreenProps<'Export'>) {
-  return null;
+const OUTPUTS = ['doorList', 'plan', 'report'] as const;
+const VIEWS = { doorList: DoorListExport, plan: PlanExport, report: ReportExport };
+
+export function ExportScreen({ state }: OrderScreenProps<'Export'>) {
+  const { t, language } = useWording();
+  const [output, setOutput] = useState<(typeof OUTPUTS)[number]>('doorList');
+  const [options, setOptions] = useState<SharedOptions>({
+    language,
+    floors: null,
+    includeRoute: false,
+    includeGeneral: true,
+  });
+  const View = VIEWS[output];
+  return (
+    <Screen title={t('exports.title')} subtitle={state.order.name}>
+      <Tabs
+        label={t('exports.outputs')}
+        options={OUTPUTS.map((value) => ({ value, label: t(`exports.output.${value}`) }))}
+        value={output}
+        onChange={setOutput}
+      />
+      <View state={state} options={options} onChange={setOptions} />
+    </Screen>
+  );
 }

@@ -1,0 +1,47 @@
+import type { PDFPage, TransformationMatrix } from '@cantoo/pdf-lib';
+import { transform } from '../../domain/plans/geometry';
+import type { Extent } from '../../domain/report/place-labels';
+
+/** Left, bottom, right and top, in a page's own space. */
+export type Bounds = [number, number, number, number];
+
+/** A page as it is displayed, which is where pins are. */
+export interface SheetSpace extends Extent {
+  visible: Bounds;
+  /** From points from the displayed top left to the page's own space. */
+  toPage: TransformationMatrix;
+}
+
+/** Viewers show what the crop box and the media box have in common. */
+function visibleBounds(page: PDFPage): Bounds {
+  const boxes = [page.getMediaBox(), page.getCropBox()].filter(({ width, height }) => width > 0 && height > 0);
+  return [
+    Math.max(...boxes.map(({ x }) => x)),
+    Math.max(...boxes.map(({ y }) => y)),
+    Math.min(...boxes.map(({ x, width }) => x + width)),
+    Math.min(...boxes.map(({ y, height }) => y + height)),
+  ];
+}
+
+export function sheetSpaceOf(page: PDFPage): SheetSpace {
+  const visible = visibleBounds(page);
+  const [left, bottom, right, top] = visible;
+  const upright = { visible, width: right - left, height: top - bottom };
+  const sideways = { visible, width: upright.height, height: upright.width };
+  switch (Math.trunc(page.getRotation().angle / 90) & 3) {
+    case 1:
+      return { ...sideways, toPage: [0, 1, 1, 0, left, bottom] };
+    case 2:
+      return { ...upright, toPage: [-1, 0, 0, 1, right, bottom] };
+    case 3:
+      return { ...sideways, toPage: [0, -1, -1, 0, right, top] };
+    default:
+      return { ...upright, toPage: [1, 0, 0, -1, left, top] };
+  }
+}
+
+/** The sheet with a strip of paper added at its displayed lower edge. */
+export function boundsWithStrip({ width, height, toPage }: SheetSpace, stripPt: number): Bounds {
+  const [a, b] = [transform(toPage, { x: 0, y: 0 }), transform(toPage, { x: width, y: height + stripPt })];
+  return [Math.min(a.x, b.x), Math.min(a.y, b.y), Math.max(a.x, b.x), Math.max(a.y, b.y)];
+}

@@ -6,6 +6,7 @@ export const LIMITS = {
   fileBytes: 128 * MB,
   handoverBytes: 16 * 1024 * MB,
   files: 30_000,
+  reusedCodes: 3,
 };
 
 export function totalSize(files: readonly { size: number }[]): number {

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { CODE_PATTERN } from './code';
+import { LIMITS } from './limits';
 
 export const FILE_NAME_PATTERN = /^[A-Za-z0-9][A-Za-z0-9._-]{0,99}$/;
 
@@ -17,15 +18,21 @@ export const newHandoverSchema = z.object({
   payload: z.unknown().refine((payload) => payload !== undefined && payload !== null, 'Required'),
   /** Without it the handover can be fetched at once, and takes files of any name. */
   files: z.array(fileEntrySchema).refine(namedOnce, 'Each name may occur once').optional(),
-  /** The code of an earlier handover, whose files need not be sent again. */
-  reuse: z.string().optional(),
+  /** Codes of earlier handovers, whose files need not be sent again. */
+  reuse: z.array(z.string()).max(LIMITS.reusedCodes).optional(),
 });
 export type NewHandover = z.infer<typeof newHandoverSchema>;
 
-export const createdSchema = z.object({ code: z.string().regex(CODE_PATTERN), expiresAt: z.iso.datetime() });
+export const createdSchema = z.object({
+  code: z.string().regex(CODE_PATTERN),
+  expiresAt: z.iso.datetime(),
+  /** With `reuse`: the files that are still to be sent. */
+  missing: z.array(z.string()).optional(),
+});
 export type Created = z.infer<typeof createdSchema>;
 
 export const HEALTHY = { service: 'door-survey-handover', status: 'ok' } as const;
+export const healthSchema = z.object({ service: z.literal(HEALTHY.service), status: z.literal(HEALTHY.status) });
 
 /** Each reason for a refusal, with its HTTP status. */
 export const REFUSALS = {

@@ -23,7 +23,7 @@ export async function createHandover(
   { pool, volume, limitBytes }: Storage,
   payload: string,
   files: FileEntry[] | undefined,
-  earlier: queries.Handover | undefined,
+  reusedCodes: string[],
 ): Promise<Created> {
   const declared = files ?? [];
   if (!fitsOneHandover(declared)) throw new Refusal('tooLarge');
@@ -33,11 +33,12 @@ export async function createHandover(
     let created: Created | undefined;
     while (!created) created = await queries.insertHandover(tx, newCode(), payload, files !== undefined);
     await queries.declareFiles(tx, created.code, declared);
-    if (earlier) {
-      const names = await queries.filesInCommon(tx, created.code, earlier.code);
-      await queries.markArrived(tx, created.code, await volume.share(earlier.code, created.code, names));
+    if (reusedCodes.length === 0) return created;
+    for (const reused of reusedCodes) {
+      const names = await queries.filesInCommon(tx, created.code, reused);
+      await queries.markArrived(tx, created.code, await volume.share(reused, created.code, names));
     }
-    return created;
+    return { ...created, missing: await queries.missingFiles(tx, created.code) };
   });
 }
 

@@ -55,12 +55,19 @@ export async function markArrived(db: Queryable, code: string, names: string[]):
   );
 }
 
-export async function listFiles(db: Queryable, code: string): Promise<HandoverFile[]> {
-  const { rows } = await db.query<HandoverFile>(
-    'select name, size, sha256, arrived from handover_file where code = $1 order by name',
+export async function listFiles(db: Queryable, code: string): Promise<FileEntry[]> {
+  const { rows } = await db.query<FileEntry>(
+    'select name, size, sha256 from handover_file where code = $1 order by name',
     [code],
   );
   return rows;
+}
+
+export async function missingFiles(db: Queryable, code: string): Promise<string[]> {
+  const { rows } = await db.query<{ name: string }>('select name from handover_file where code = $1 and not arrived', [
+    code,
+  ]);
+  return rows.map(({ name }) => name);
 }
 
 export async function findFile(db: Queryable, code: string, name: string): Promise<HandoverFile | undefined> {
@@ -74,7 +81,7 @@ export async function findFile(db: Queryable, code: string, name: string): Promi
 /** The files that one handover awaits and another already holds. */
 export async function filesInCommon(db: Queryable, code: string, otherCode: string): Promise<string[]> {
   const { rows } = await db.query<{ name: string }>(
-    `select name, size, sha256 from handover_file where code = $1
+    `select name, size, sha256 from handover_file where code = $1 and not arrived
      intersect select name, size, sha256 from handover_file where code = $2 and arrived`,
     [code, otherCode],
   );

@@ -3,7 +3,7 @@ import { readCode } from '../contract/code';
 import { LIMITS } from '../contract/limits';
 import { FILE_NAME_PATTERN, newHandoverSchema } from '../contract/messages';
 import { createHandover, publishFile, type Storage } from './handovers';
-import { findFile, findHandover, listFiles, readPayload, type Handover } from './queries';
+import { findFile, findHandover, listFiles, missingFiles, readPayload, type Handover } from './queries';
 import { rateLimit } from './rate-limits';
 import { Refusal } from './refusal';
 
@@ -52,9 +52,10 @@ export function handoverRoutes(storage: Storage): Router {
 
   return Router()
     .post('/handover', countNewHandover, json({ limit: LIMITS.payloadBytes }), async (request, response) => {
-      const { payload, files, reuse } = readNewHandover(request.body as object | undefined);
-      const earlier = reuse ? await lookUp(request, reuse) : undefined;
-      response.status(201).json(await createHandover(storage, payload, files, earlier));
+      const { payload, files, reuse = [] } = readNewHandover(request.body as object | undefined);
+      const earlier = await Promise.all(reuse.map((code) => lookUp(request, code)));
+      const reusedCodes = earlier.flatMap((handover) => handover?.code ?? []);
+      response.status(201).json(await createHandover(storage, payload, files, reusedCodes));
     })
 
     .put('/handover/:code/files/:file', async (request, response) => {
@@ -68,14 +69,13 @@ export function handoverRoutes(storage: Storage): Router {
 
     .get('/handover/:code', async (request, response) => {
       const { code, expiresAt } = await handoverOf(request);
-      const files = await listFiles(pool, code);
-      const missing = files.flatMap(({ name, arrived }) => (arrived ? [] : name));
+      const missing = await missingFiles(pool, code);
       if (missing.length > 0) throw new Refusal('incomplete', { missing });
       const payload = await readPayload(pool, code);
       if (!payload) throw new Refusal('notFound');
+      const files = JSON.stringify(await listFiles(pool, code));
       // The payload is JSON already, and too large to parse for nothing.
-      const entries = JSON.stringify(files, ['name', 'size', 'sha256']);
-      response.type('json').send(`{"payload":${payload},"expiresAt":"${expiresAt.toISOString()}","files":${entries}}`);
+      response.type('json').send(`{"payload":${payload},"expiresAt":"${expiresAt.toISOString()}","files":${files}}`);
     })
 
     .get('/handover/:code/files/:file', async (request, response) => {

@@ -12,7 +12,7 @@ import { changes, entities } from './schema';
 const ENTITIES_PER_BATCH = 250;
 
 /** Many rows as one parameter, which crosses to SQLite far faster than a parameter for each cell. */
-const each = (rows: unknown[]) => sql`json_each(${JSON.stringify(rows)})`;
+export const each = (rows: unknown[]) => sql`json_each(${JSON.stringify(rows)})`;
 
 /** These entities' changes by `entityKey`, in the order in which this tablet learned of them. */
 export async function readHistories(
@@ -62,6 +62,10 @@ export interface Recorded {
   projections: Projection[];
 }
 
+export function allOf(recorded: Recorded[]): Recorded {
+  return { added: recorded.flatMap((part) => part.added), projections: recorded.flatMap((part) => part.projections) };
+}
+
 /**
  * The one write path, for changes made here and changes received alike: adds what `changesOf`
  * gives for each item to its entity's history, and brings that entity's projection up to date.
@@ -94,5 +98,5 @@ export async function record<Item extends EntityRef>(
     await saveProjections(tx, orderId, projections);
     recorded.push({ added, projections });
   }
-  return { added: recorded.flatMap((part) => part.added), projections: recorded.flatMap((part) => part.projections) };
+  return allOf(recorded);
 }

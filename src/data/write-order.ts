@@ -1,13 +1,15 @@
 import { eq } from 'drizzle-orm';
 import { AppError } from '../domain/errors';
+import { editsAfterMerge } from '../domain/merge/after-merge';
 import type { Change } from '../domain/merge/change';
 import { changesFor, put, type Edit } from '../domain/merge/edit';
 import type { Order } from '../domain/order/order';
 import { withProjections, type OrderState } from '../domain/order/state';
+import { stopIfCancelled, unwatched, type Task } from '../domain/task';
 import type { Connection } from './database';
 import { refreshOrderList } from './order-list';
 import { orderQuery, stateInQueue } from './order-state';
-import { record, type Recorded } from './record';
+import { allOf, record, type Recorded } from './record';
 import { orders } from './schema';
 import type { Store } from './store';
 
@@ -46,7 +48,8 @@ function writeOrder(
 }
 
 function recordEdits(store: Store, tx: Connection, orderId: string, edits: Edit[]): Promise<Recorded> {
-  const [transactionId, at] = [store.newId(), store.now()];
+  // Half a UUID is unique within an order, and ids are a third of all that is handed over.
+  const [transactionId, at] = [store.newId().replaceAll('-', '').slice(-16), store.now()];
   let count = 0;
   const stamp = () => ({ id: `${transactionId}.${count++}`, at });
   return record(tx, orderId, edits, (edit, history) => changesFor(edit, history, stamp));
@@ -74,9 +77,23 @@ export async function editOrder(
   return after;
 }
 
-/** Merges another tablet's changes in one transaction: a union by id. */
-export function receiveChanges(store: Store, orderId: string, changes: Change[]): Promise<Written> {
-  return writeOrder(store, orderId, 'elsewhere', (tx) =>
-    record(tx, orderId, changes, (change, history) => (history.some(({ id }) => id === change.id) ? [] : [change])),
-  );
+/** Merges another tablet's changes in one transaction: a union by id. No entity may span two parts. */
+export function receiveChanges(
+  store: Store,
+  orderId: string,
+  parts: Change[][],
+  task: Task = unwatched,
+): Promise<Written> {
+  return writeOrder(store, orderId, 'elsewhere', async (tx, before) => {
+    const recorded: Recorded[] = [];
+    for (const [index, part] of parts.entries()) {
+      stopIfCancelled(task);
+      const received = await record(tx, orderId, part, (change, history) =>
+        history.some(({ id }) => id === change.id) ? [] : [change],
+      );
+      recorded.push(received, await recordEdits(store, tx, orderId, editsAfterMerge(before, received.projections)));
+      task.report({ fraction: (index + 1) / parts.length });
+    }
+    return allOf(recorded);
+  });
 }

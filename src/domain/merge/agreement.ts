@@ -13,7 +13,7 @@ const ESSENCES: Essences = {
   list: { layout: bookkeeping },
   door: {
     ...Object.fromEntries(ALL_POINTS.map((point) => [point, (taken?: Measurement) => taken?.valueMm])),
-    original: (original) => original.nominal,
+    original: ({ nominal, row }) => [nominal, row?.cells],
     listIndex: bookkeeping,
     method: bookkeeping,
   },

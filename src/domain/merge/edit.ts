@@ -1,14 +1,16 @@
 import { dequal } from 'dequal';
-import { DELETION, KEEP, type Change, type EntityRef, type FieldsOf, type Kind } from './change';
+import { agree } from './agreement';
+import { DELETION, KEEP, type Change, type Conflict, type EntityRef, type FieldsOf, type Kind } from './change';
 import { currentChanges, isDeleted } from './project';
 
 /** What a rule wants written. The store turns edits into changes. */
 export interface Edit extends EntityRef {
   /** Null deletes the entity. */
   values: Record<string, unknown> | null;
+  settles?: true;
 }
 
-/** Creates the entity or changes the given fields; `undefined` clears one. It settles their conflicts. */
+/** Creates the entity or changes the given fields; `undefined` clears one. */
 export function put<K extends Kind>(kind: K, entityId: string, values: Partial<FieldsOf<K>>): Edit {
   return { kind, entityId, values };
 }
@@ -22,26 +24,35 @@ export function keep(kind: Kind, entityId: string): Edit {
   return { kind, entityId, values: { [KEEP]: undefined } };
 }
 
-/** The changes that carry out an edit. A field that already holds the value gets none. */
+/** The user's choice in a conflict: it replaces every one of the field's current values. */
+export function settle({ kind, entityId, field }: Conflict, value: unknown): Edit {
+  return { kind, entityId, values: { [field]: value }, settles: true };
+}
+
+/** The changes that carry out an edit. A field that already shows the value gets none. */
 export function changesFor(
-  { kind, entityId, values }: Edit,
+  { kind, entityId, values, settles }: Edit,
   history: Change[],
   stamp: () => Pick<Change, 'id' | 'at'>,
 ): Change[] {
   const current = currentChanges(history);
   const deleted = isDeleted(history, current);
-  const change = (field: string, value: unknown, replaced: Change[]): Change => {
+  const change = (field: string, value: unknown, replaced: Change[], notBefore = -Infinity): Change => {
     const { id, at } = stamp();
-    return { id, kind, entityId, field, value, replaces: replaced.map((old) => old.id), at };
+    return { id, kind, entityId, field, value, replaces: replaced.map((old) => old.id), at: Math.max(at, notBefore) };
   };
   if (!values) return deleted ? [] : [change(DELETION, undefined, current)];
+  if (deleted && Object.values(values).every((value) => value === undefined)) return [];
 
   // An entity that is created again starts afresh.
   const cleared = deleted ? Object.fromEntries(current.map(({ field }) => [field, undefined])) : {};
   return Object.entries({ ...cleared, ...values }).flatMap(([field, value]) => {
-    const replaced = current.filter((old) => old.field === field);
-    const revives = deleted && replaced.length > 0;
-    const holdsValue = field !== KEEP && replaced.length <= 1 && dequal(replaced[0]?.value, value);
-    return holdsValue && !revives ? [] : change(field, value, replaced);
+    const held = current.filter((old) => old.field === field);
+    const [shown] = held;
+    if (field === KEEP || settles || (deleted && shown)) return change(field, value, held);
+    if (dequal(shown?.value, value)) return [];
+    // An edit replaces only what the user saw. A rival value stays in conflict, behind the new one.
+    const seen = held.filter((old) => shown && agree(old, shown));
+    return change(field, value, seen, shown && seen.length < held.length ? shown.at + 1 : undefined);
   });
 }

@@ -1,0 +1,82 @@
+import { useState } from 'react';
+import { editOrder } from '../../data/write-order';
+import { isAddedOnSite, nominalOf, type Door } from '../../domain/doors/door';
+import { governingMeasurement } from '../../domain/measuring/assessment';
+import { DIMENSIONS } from '../../domain/measuring/measurement';
+import { joinDoors } from '../../domain/merge/choices';
+import { attachmentsOf } from '../../domain/order/doors';
+import type { OrderState } from '../../domain/order/state';
+import { useServices } from '../../hooks/services';
+import { useWording } from '../../hooks/settings';
+import { Button } from '../../ui/Button';
+import { useConfirm } from '../../ui/confirm';
+import { Column, Row } from '../../ui/layout';
+import { Text } from '../../ui/Text';
+import { useAction } from '../../ui/use-action';
+import { Card, CardOption } from './Card';
+import { RenumberDialog } from './RenumberDialog';
+
+function DoorFacts({ state, door }: { state: OrderState; door: Door }) {
+  const { t, size, length } = useWording();
+  const nominal = nominalOf(door);
+  const count = attachmentsOf(state, door.id).length;
+  const measured = DIMENSIONS.flatMap((dimension) => {
+    const taken = governingMeasurement(door, dimension);
+    return taken ? `${t(`door.dimension.${dimension}`)} ${length(taken.valueMm)}` : [];
+  });
+  const origin = t(isAddedOnSite(door) ? 'door.addedOnSite' : 'conflicts.fromList');
+  return (
+    <Column>
+      <Text variant="strong">{measured.join(' · ') || t('door.status.unmeasured')}</Text>
+      <Text variant="small" colour="muted">
+        {[
+          origin,
+          size(nominal),
+          nominal.type,
+          nominal.floor,
+          nominal.room,
+          count > 0 && t('conflicts.attachments', { count }),
+        ]
+          .filter(Boolean)
+          .join(' · ')}
+      </Text>
+    </Column>
+  );
+}
+
+/** Doors that met under one number: one door entered twice, or two that need a number each. */
+export function ClashCard({ state, doors }: { state: OrderState; doors: Door[] }) {
+  const { t } = useWording();
+  const { store } = useServices();
+  const confirm = useConfirm();
+  const [renumbering, setRenumbering] = useState<Door | null>(null);
+
+  const join = useAction(async ({ id, number }: Door) => {
+    const other = doors.find((door) => door.id !== id);
+    const question = {
+      title: t('conflicts.joinTitle', { number }),
+      message: t('conflicts.joinMessage'),
+      action: t('conflicts.joinAction'),
+    };
+    if (other && (await confirm(question)))
+      await editOrder(store, state.order.id, (now) => joinDoors(now, id, other.id));
+  });
+
+  return (
+    <Card subject={doors[0]?.number ?? ''} label={t('conflicts.sameNumber')}>
+      <CardOption>
+        <Text variant="small">{t('conflicts.sameNumberHint')}</Text>
+      </CardOption>
+      {doors.map((door) => (
+        <CardOption key={door.id}>
+          <DoorFacts state={state} door={door} />
+          <Row wrap>
+            <Button label={t('conflicts.join')} onPress={() => join(door)} />
+            {isAddedOnSite(door) && <Button label={t('conflicts.renumber')} onPress={() => setRenumbering(door)} />}
+          </Row>
+        </CardOption>
+      ))}
+      {renumbering && <RenumberDialog state={state} door={renumbering} onClose={() => setRenumbering(null)} />}
+    </Card>
+  );
+}

@@ -22,6 +22,11 @@ function readNewHandover(body: { files?: { length?: number } } | undefined) {
   }
 }
 
+/** Without waiting for the body. One that states no length is measured as it comes. */
+function refuseAbove(maxBytes: number, request: Request): void {
+  if (Number(request.get('Content-Length')) > maxBytes) throw new Refusal('tooLarge');
+}
+
 export function handoverRoutes(storage: Storage): Router {
   const { pool, volume } = storage;
   const wrongCodes = rateLimit(pool, 'wrongCodes');
@@ -48,10 +53,14 @@ export function handoverRoutes(storage: Storage): Router {
     return { ...handover, name, file: await findFile(pool, handover.code, name) };
   }
 
-  const countNewHandover: RequestHandler = (request, _response, next) => newHandovers.count(request).then(next);
+  const admitNew: RequestHandler = async (request, _response, next) => {
+    await newHandovers.count(request);
+    refuseAbove(LIMITS.payloadBytes, request);
+    next();
+  };
 
   return Router()
-    .post('/handover', countNewHandover, json({ limit: LIMITS.payloadBytes }), async (request, response) => {
+    .post('/handover', admitNew, json({ limit: LIMITS.payloadBytes, type: () => true }), async (request, response) => {
       const { payload, files, reuse = [] } = readNewHandover(request.body as object | undefined);
       const earlier = await Promise.all(reuse.map((code) => lookUp(request, code)));
       const reusedCodes = earlier.flatMap((handover) => handover?.code ?? []);
@@ -62,7 +71,7 @@ export function handoverRoutes(storage: Storage): Router {
       const { code, filesDeclared, name, file } = await fileOf(request);
       if (filesDeclared && !file) throw new Refusal('noSuchFile');
       const maxBytes = filesDeclared && file ? file.size : LIMITS.fileBytes;
-      if (Number(request.get('Content-Length')) > maxBytes) throw new Refusal('tooLarge');
+      refuseAbove(maxBytes, request);
       await volume.withUpload(request, maxBytes, (upload) => publishFile(storage, code, name, upload));
       response.status(204).end();
     })

@@ -34,10 +34,10 @@ function sayRow(
   { nominal, row }: Door['original'],
   rival?: Door['original'],
 ): string {
-  const headers = row && state.lists.get(row.listId)?.layout.headers;
+  const columns = row && state.lists.get(row.listId)?.layout.columns;
   const fields = NOMINAL_FIELDS.filter((field) => nominal[field] !== rival?.nominal[field]);
   const cells = row?.cells.flatMap((cell, column) =>
-    cell === rival?.row?.cells[column] ? [] : `${headers?.[column] ?? column + 1}: ${cell || '–'}`,
+    cell === rival?.row?.cells[column] ? [] : `${columns?.[column]?.header ?? column + 1}: ${cell || '–'}`,
   );
   return [
     ...fields.map((field) => `${t(`door.field.${field}`)}: ${nominalValue(nominal, field)}`),

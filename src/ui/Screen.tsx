@@ -33,7 +33,7 @@ export function Screen({ title, subtitle, actions, footer, children }: Props) {
         <Row gap="xs" style={[styles.header, isTab && styles.tabHeader]}>
           {!isTab && <IconButton icon="arrow-left" label={t('common.back')} onPress={() => navigation.goBack()} />}
           <Column grow>
-            <Text variant="title" numberOfLines={1}>
+            <Text variant="title" numberOfLines={2}>
               {title}
             </Text>
             {Boolean(subtitle) && (

@@ -36,12 +36,12 @@ export async function planRoute(
     ({ plan, hit }) => `${plan.id} ${hit.page}`,
   ).values())
     route.push(...(await walkingOrder(sheet.map(placeOf))).flatMap((index) => sheet[index] ?? []));
-  return [put('floor', walk.floorId, { route: route.map(({ doorId }) => doorId) })];
+  return [put('floor', walk.floorId, { route: route.map(({ doorId }) => doorId), routeCarried: undefined })];
 }
 
 export function moveStop(walk: Walk, doorId: string, steps: number): Edit[] {
   const route = walk.doors.map(({ id }) => id);
   const from = route.indexOf(doorId);
   route.splice(Math.max(0, from + steps), 0, ...route.splice(from, 1));
-  return [put('floor', walk.floorId, { route })];
+  return [put('floor', walk.floorId, { route, routeCarried: undefined })];
 }

@@ -15,6 +15,7 @@ import { useAction } from '../../ui/use-action';
 import { DoorsView } from '../doors/DoorsView';
 import { OrderMenu } from '../orders/OrderMenu';
 import { PlansView } from '../plans/PlansView';
+import { useFinishImports } from '../plans/use-finish-imports';
 import { ReportView } from '../report/ReportView';
 import { RouteView } from '../route/RouteView';
 import { Contained } from '../shell/Failure';
@@ -34,6 +35,7 @@ export function OrderScreen({ state, route, navigation }: OrderScreenProps<'Orde
   const [editingRules, setEditingRules] = useState(false);
   const [droppedPlan, setDroppedPlan] = useState<LocalFile | null>(null);
   const finish = useFinishOrder(state);
+  useFinishImports(state);
 
   const previewList = (file: LocalFile) => navigation.navigate('ImportList', { orderId, ...file });
   const importList = useAction(async () => {

@@ -6,8 +6,9 @@ import { methodOf } from '../../domain/measuring/method';
 import { put } from '../../domain/merge/edit';
 import { useServices } from '../../hooks/services';
 import { Page } from '../../ui/Screen';
-import { space } from '../../ui/theme';
+import { space, useWide } from '../../ui/theme';
 import { Attachments } from '../attachments/Attachments';
+import { MeterBar } from '../devices/MeterBar';
 import { DoorReport } from '../report/DoorReport';
 import { DoorPlanNotices } from '../size-check/DoorPlanNotices';
 import { targetName, type AtDoor } from './at-door';
@@ -25,15 +26,17 @@ import { useKeptInView } from './use-kept-in-view';
 import { useKeypad } from './use-keypad';
 
 /** One door: what is measured comes first, and the rest follows below. */
-export function DoorSheet({ armed, footer, ...at }: AtDoor & { armed: Target | null; footer: ReactNode }) {
+export function DoorSheet({ footer, ...at }: AtDoor & { footer: ReactNode }) {
   const { t } = useTranslation();
   const { meterLink, store } = useServices();
   const { state, door, visit } = at;
+  const { armed, canUndo } = useSyncExternalStore(visit.subscribe, visit.snapshot);
   const method = methodOf(state, door);
   const connected = useSyncExternalStore(meterLink.subscribe, meterLink.isConnected);
   const { enter, changeMethod, edit, question } = useEntry(at);
   const [typed, setTyped] = useKeypad(armed);
   const [scroller, measure] = useKeptInView(armed && dimensionOfTarget(armed), typed !== null);
+  const wide = useWide();
   const active = typed !== null ? 'manual' : connected ? 'laser' : null;
 
   const choose = (target: Target) => {
@@ -76,8 +79,9 @@ export function DoorSheet({ armed, footer, ...at }: AtDoor & { armed: Target | n
 
   return (
     <>
+      {(wide || typed === null) && <MeterBar />}
+      <StatusLine {...at} canUndo={canUndo} />
       <Page {...scroller} contentContainerStyle={{ padding: space.m, gap: space.m }}>
-        <StatusLine {...at} />
         <DoorNotices {...at} edit={edit} />
         <DimensionBlock {...block('width')} />
         <DimensionBlock {...block('height')} beside={<BlueFlag method={method} onChange={changeMethod} />}>

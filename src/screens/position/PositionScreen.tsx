@@ -1,4 +1,4 @@
-import { useState, useSyncExternalStore } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { nominalOf } from '../../domain/doors/door';
 import { requireDoor } from '../../domain/order/doors';
@@ -9,9 +9,7 @@ import { useServices } from '../../hooks/services';
 import { startVisit, type Visit } from '../../measuring/visit';
 import { IconButton } from '../../ui/Button';
 import { Screen } from '../../ui/Screen';
-import { useAction } from '../../ui/use-action';
 import { useStayAwake } from '../../ui/use-stay-awake';
-import { MeterBar } from '../devices/MeterBar';
 import { BesidePlan } from '../doors/BesidePlan';
 import type { OrderScreenProps } from '../shell/routes';
 import { DoorMenu } from './DoorMenu';
@@ -31,8 +29,6 @@ export function PositionScreen({ state, route, navigation }: OrderScreenProps<'P
   const { orderId, doorId } = route.params;
   const door = requireDoor(state, doorId);
   const visit = useVisit(state, doorId);
-  const { armed, canUndo } = useSyncExternalStore(visit.subscribe, visit.snapshot);
-  const undo = useAction(visit.undo);
   const goTo = (nextId: string) => navigation.setParams({ doorId: nextId });
   const at = { state, door, visit };
   useStayAwake();
@@ -43,7 +39,6 @@ export function PositionScreen({ state, route, navigation }: OrderScreenProps<'P
       subtitle={[nominalOf(door).room, floorLabelOf(state, door)].filter(Boolean).join(' · ')}
       actions={
         <>
-          <IconButton gloved icon="undo" label={t('position.undo')} disabled={!canUndo} onPress={undo} />
           <IconButton
             gloved
             icon="map-marker-outline"
@@ -55,8 +50,7 @@ export function PositionScreen({ state, route, navigation }: OrderScreenProps<'P
       }
     >
       <BesidePlan state={state} doorId={doorId} route={routeThrough(state, doorId)} onPressDoor={goTo}>
-        <MeterBar />
-        <DoorSheet key={doorId} {...at} armed={armed} footer={<Steps state={state} doorId={doorId} onGo={goTo} />} />
+        <DoorSheet key={doorId} {...at} footer={<Steps state={state} doorId={doorId} onGo={goTo} />} />
       </BesidePlan>
     </Screen>
   );

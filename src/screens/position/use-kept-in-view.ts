@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, useRef } from 'react';
+import { useRef } from 'react';
 import type { LayoutChangeEvent, LayoutRectangle, ScrollView, ScrollViewProps } from 'react-native';
 import { space } from '../../ui/theme';
 
@@ -17,8 +17,6 @@ export function useKeptInView(wanted: string | null, keypadOpen: boolean) {
     const y = Math.min(block.y - space.s, Math.max(top, block.y + block.height + space.s - height));
     if (y !== top) ref.current?.scrollTo({ y, animated: false });
   }
-  const onWanted = useEffectEvent(reveal);
-  useEffect(() => onWanted(), [wanted]);
 
   const scroller: ScrollViewProps = {
     scrollEventThrottle: 100,
@@ -28,7 +26,10 @@ export function useKeptInView(wanted: string | null, keypadOpen: boolean) {
       if (keypadOpen) reveal();
     },
   };
-  const measure = (name: string) => (event: LayoutChangeEvent) =>
-    void seen.current.blocks.set(name, event.nativeEvent.layout);
+  // A block is laid out anew when it is armed, since it gains its buttons.
+  const measure = (name: string) => (event: LayoutChangeEvent) => {
+    seen.current.blocks.set(name, event.nativeEvent.layout);
+    if (name === wanted) reveal();
+  };
   return [{ ...scroller, ref }, measure] as const;
 }

@@ -2,9 +2,11 @@ import { FlashList } from '@shopify/flash-list';
 import { startTransition, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { isFinished } from '../../domain/measuring/assessment';
+import { put } from '../../domain/merge/edit';
 import type { OrderState } from '../../domain/order/state';
 import { currentPlacements } from '../../domain/plans/placements';
 import { walksOf } from '../../domain/route/walks';
+import { useEdit } from '../../hooks/order';
 import { useChangeSettings, useSettings } from '../../hooks/settings';
 import { Button, IconButton } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
@@ -25,6 +27,7 @@ export function RouteView({ state }: { state: OrderState }) {
   const orderId = state.order.id;
   const { skipFinished } = useSettings();
   const changeSettings = useChangeSettings();
+  const edit = useEdit(orderId);
   const planRoute = usePlanRoute(state);
   const [floorId, setFloorId] = useState<string>();
   const [mode, setMode] = useState<'walk' | 'chooseStart' | 'reorder'>('walk');
@@ -79,6 +82,15 @@ export function RouteView({ state }: { state: OrderState }) {
           value={skipFinished}
           onChange={(skip) => changeSettings({ skipFinished: skip })}
         />
+        {mode === 'walk' && state.floors.get(walk.floorId)?.routeCarried && (
+          <Notice tone="warning" title={t('route.carried')}>
+            <Button
+              icon="check"
+              label={t('position.checked')}
+              onPress={() => edit(() => [put('floor', walk.floorId, { routeCarried: undefined })])}
+            />
+          </Notice>
+        )}
         {mode === 'chooseStart' && <Notice icon="map-marker" title={t('route.chooseStart')} />}
       </Column>
       <Rule />

@@ -5,6 +5,8 @@ import type { OrderState } from '../../domain/order/state';
 export const ORDER_VIEWS = ['doors', 'plans', 'route', 'report'] as const;
 export type OrderView = (typeof ORDER_VIEWS)[number];
 
+export const EXPORT_OUTPUTS = ['doorList', 'plan', 'report'] as const;
+
 export type TabParams = Record<'Orders' | 'Devices' | 'Settings', undefined>;
 
 /** The screens of one order, and what each needs besides the order's id. */
@@ -18,7 +20,7 @@ interface OrderRoutes {
   SizeCheck: object;
   Compare: { floorId: string };
   Photo: { attachmentId: string };
-  Export: object;
+  Export: { output?: (typeof EXPORT_OUTPUTS)[number] };
   HandOver: object;
   Conflicts: object;
 }

@@ -1,5 +1,5 @@
 import { transform, type Matrix, type Point } from '../../../src/domain/plans/geometry';
-import type { Phrase } from '../../../src/domain/plans/page-text';
+import { NO_PEN, type Phrase } from '../../../src/domain/plans/page-text';
 import { SCRATCH_BYTES, type PageAccess } from './page-access';
 
 const FREE_TEXT = 3;
@@ -27,7 +27,7 @@ function phrasesInBox(contents: string, corner: Point, opposite: Point): Phrase[
   const [widthPt, heightPt] = [Math.abs(opposite.x - corner.x), Math.abs(opposite.y - corner.y) / lines.length];
   return lines.filter(Boolean).map((text, index) => ({
     text: text.replace(/\s+/g, ' '),
-    pen: 0,
+    pen: NO_PEN,
     x: (corner.x + opposite.x) / 2,
     y: Math.min(corner.y, opposite.y) + (index + 0.5) * heightPt,
     ...(text.length > 2 && heightPt > widthPt

@@ -5,7 +5,7 @@ import type { PageObjects } from './objects';
 import { centreOfRectInScratch, compose, matrixInScratch, SCRATCH_BYTES, type PageAccess } from './page-access';
 
 /** The height of figures and capitals, as a part of the font size. */
-export const CAP_HEIGHT = 0.72;
+const CAP_HEIGHT = 0.72;
 
 /** What PDFium puts in place of a hyphen where it sees a line end. */
 const LINE_END_HYPHEN = 2;
@@ -72,8 +72,12 @@ function readFrom(page: PageAccess, textPage: number, { paintOrder }: PageObject
     }
     const { run, pen, angleDeg, sizePt } = setting;
     const origin = originOf(page, textPage, index, toDisplay);
-    const upwards = { x: origin.x, y: origin.y, angleDeg: angleDeg - 90, sizePt, lengthPt: 0 };
-    const start = { ...stretchOf(upwards, 0, CAP_HEIGHT * sizePt), angleDeg };
+    const raised = stretchOf(
+      { x: origin.x, y: origin.y, angleDeg: angleDeg - 90, sizePt, lengthPt: 0 },
+      0,
+      CAP_HEIGHT * sizePt,
+    );
+    const start = { x: raised.x, y: raised.y, angleDeg, sizePt, lengthPt: 0 };
     // PDFium's boxes stay upright around a turned glyph, but their centre is still half way along it.
     call.FPDFText_GetLooseCharBox(textPage, index, scratch);
     const halfPt = Math.abs(seenFrom(start, transform(toDisplay, centreOfRectInScratch(page))).x);

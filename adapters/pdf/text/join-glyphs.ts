@@ -4,7 +4,7 @@ import type { Glyph } from './glyphs';
 
 // Gaps are in font sizes.
 const TIGHTEST_KERNING = -0.25;
-export const NARROWEST_SPACE = 0.17;
+const NARROWEST_SPACE = 0.17;
 const WIDEST_SPACE = 0.75;
 
 /** From the end of one piece of text to the start of another, along the first one's baseline. */
@@ -17,7 +17,7 @@ export function shareBaseline(a: Phrase, b: Phrase): boolean {
 }
 
 /** Plotters make bold by printing twice, a hair apart. */
-export function isCopy(a: Phrase, b: Phrase): boolean {
+function isCopy(a: Phrase, b: Phrase): boolean {
   return a.text === b.text && distance(a, b) < 0.4 * Math.min(a.sizePt, a.lengthPt);
 }
 

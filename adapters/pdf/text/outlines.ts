@@ -1,4 +1,4 @@
-import { seenFrom } from '../../../src/domain/plans/geometry';
+import { seenFrom, type Point } from '../../../src/domain/plans/geometry';
 import { indexByPlace } from '../../../src/domain/plans/grid';
 import type { Phrase } from '../../../src/domain/plans/page-text';
 import type { PageObjects } from './objects';
@@ -8,23 +8,39 @@ import { traceStrokes } from './strokes';
 
 const couldBeTag = ({ text }: Phrase) => text.length <= 2 || (text.length <= 14 && /^[^'"²]*\d[^'"²]*$/.test(text));
 
+/** A larger path cannot be an outline, but it can hold many. */
+const LARGEST_RADIUS_PT = 60;
+
+/** The square around a phrase in which its outline would lie, with the strokes that stay inside it. */
+interface Surrounding extends Point {
+  reachPt: number;
+  phrase: Phrase;
+  strokes: Stroke[];
+}
+
+function holds({ x, y, reachPt }: Surrounding, point: Point): boolean {
+  return Math.abs(point.x - x) < reachPt && Math.abs(point.y - y) < reachPt;
+}
+
 /** Adds the outlines that are drawn around short phrases. */
 export function withOutlines(phrases: Phrase[], page: PageAccess, objects: PageObjects): Phrase[] {
-  const surroundings = phrases.filter(couldBeTag).map((phrase) => {
-    const reachPt = phrase.lengthPt / 2 + 2.5 * phrase.sizePt;
-    return { x: phrase.x, y: phrase.y, reachPt, phrase, strokes: [] as Stroke[] };
-  });
+  const surroundings = phrases.filter(couldBeTag).map((phrase): Surrounding => ({
+    x: phrase.x,
+    y: phrase.y,
+    reachPt: phrase.lengthPt / 2 + 2 * phrase.sizePt,
+    phrase,
+    strokes: [],
+  }));
   if (surroundings.length === 0) return phrases;
   const near = indexByPlace(surroundings, ({ reachPt }) => reachPt);
 
-  traceStrokes(page, objects, (centre, radiusPt) => {
-    if (near(centre, radiusPt).length === 0) return undefined;
-    return (from, to) => {
-      for (const { x, y, reachPt, phrase, strokes } of near(from, 0)) {
-        const furthestPt = Math.max(Math.abs(from.x - x), Math.abs(from.y - y), Math.abs(to.x - x), Math.abs(to.y - y));
-        if (furthestPt < reachPt) strokes.push([seenFrom(phrase, from), seenFrom(phrase, to)]);
-      }
-    };
+  traceStrokes(page, objects, {
+    wants: (centre, radiusPt) => radiusPt > LARGEST_RADIUS_PT || near(centre, 0).some((each) => holds(each, centre)),
+    onStroke(from, to) {
+      for (const each of near(from, 0))
+        if (holds(each, from) && holds(each, to))
+          each.strokes.push({ from: seenFrom(each.phrase, from), to: seenFrom(each.phrase, to) });
+    },
   });
 
   const outlines = new Map(surroundings.map(({ phrase, strokes }) => [phrase, outlineAround(phrase, strokes)]));

@@ -1,15 +1,18 @@
-import { areParallel, areWithin, seenFrom } from '../../../src/domain/plans/geometry';
+import { areParallel, areWithin, distance, seenFrom } from '../../../src/domain/plans/geometry';
 import { indexByPlace, indexFrames } from '../../../src/domain/plans/grid';
 import type { Phrase } from '../../../src/domain/plans/page-text';
-import { gapBetween, isCopy, NARROWEST_SPACE, shareBaseline, spanning } from './join-glyphs';
+import { gapBetween, shareBaseline, spanning } from './join-glyphs';
 
 // What the eye reads as one can be painted in pieces, at any time.
 
+/** Bold by printing twice, a shadow, or a drawing that was placed twice. */
 export function withoutCopies(phrases: Phrase[]): Phrase[] {
   const near = indexByPlace(phrases, () => 0);
   const kept = new Set(phrases);
   for (const phrase of kept)
-    for (const other of near(phrase, phrase.sizePt)) if (other !== phrase && isCopy(phrase, other)) kept.delete(other);
+    for (const other of near(phrase, phrase.sizePt))
+      if (other !== phrase && other.text === phrase.text && distance(phrase, other) < 0.6 * phrase.sizePt)
+        kept.delete(other);
   return [...kept];
 }
 
@@ -20,9 +23,11 @@ function isRaisedFive(figure: Phrase, five: Phrase): boolean {
   return five.sizePt <= figure.sizePt && rise > 0.05 && rise < 0.7 && Math.abs(gapBetween(figure, five)) < 0.4;
 }
 
+/** A separator at the joint shows that the pieces belong together, even if they were placed by hand. */
 function touches(first: Phrase, second: Phrase): boolean {
-  const room = first.text.endsWith('⁵') && /^[/x×]/.test(second.text) ? 3 * NARROWEST_SPACE : NARROWEST_SPACE / 3;
-  return shareBaseline(first, second) && Math.abs(gapBetween(first, second)) < room;
+  if (!shareBaseline(first, second)) return false;
+  const hasSeparator = /(_|[^ ]-)$/.test(first.text) || /^([._/]|[x×] ?\d)/.test(second.text);
+  return Math.abs(gapBetween(first, second)) < (hasSeparator ? 0.5 : 0.06);
 }
 
 /** Appends raised fives, and pieces that start exactly where a phrase ends. */
@@ -59,8 +64,10 @@ function patchedText(under: Phrase, patch: Phrase): string | undefined {
 export function withPatches(phrases: Phrase[]): Phrase[] {
   const near = indexByPlace(phrases, () => 0);
   return phrases.map((phrase) => {
-    const readings = near(phrase, phrase.lengthPt / 2).map((patch) => patchedText(phrase, patch));
-    const patched = readings.find((reading) => reading !== undefined && reading !== phrase.text);
+    const [patched] = near(phrase, phrase.lengthPt / 2)
+      .filter((patch) => patchedText(phrase, patch))
+      .sort((a, b) => Math.abs(seenFrom(phrase, a).y) - Math.abs(seenFrom(phrase, b).y))
+      .map((patch) => patchedText(phrase, patch));
     return patched ? { ...phrase, patched } : phrase;
   });
 }

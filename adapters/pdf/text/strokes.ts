@@ -1,4 +1,5 @@
 import { transform, type Matrix, type Point } from '../../../src/domain/plans/geometry';
+import { heapOf } from '../memory';
 import type { PageObjects } from './objects';
 import { centreOfRectInScratch, compose, matrixInScratch, type PageAccess } from './page-access';
 
@@ -33,12 +34,22 @@ function tracePath({ call, scratch, float }: PageAccess, path: number, toDisplay
   }
 }
 
-/** Offers each path by its centre and radius. Where that gives a listener, it gets the path as straight strokes. */
-export function traceStrokes(
-  page: PageAccess,
-  { drawings }: PageObjects,
-  listenerFor: (centre: Point, radiusPt: number) => OnStroke | undefined,
-): void {
+/** CAD programs put a white patch under text to keep it legible. */
+function isMask({ call, scratch, pdfium }: PageAccess, path: number): boolean {
+  call.FPDFPath_GetDrawMode(path, scratch, scratch + 4);
+  const colourOf = heapOf(pdfium).HEAPU8[scratch + 4] ? call.FPDFPageObj_GetStrokeColor : call.FPDFPageObj_GetFillColor;
+  colourOf(path, scratch, scratch + 4, scratch + 8, scratch + 12);
+  const { HEAPU8 } = heapOf(pdfium);
+  return HEAPU8[scratch] === 255 && HEAPU8[scratch + 4] === 255 && HEAPU8[scratch + 8] === 255;
+}
+
+interface Tracer {
+  wants: (centre: Point, radiusPt: number) => boolean;
+  onStroke: OnStroke;
+}
+
+/** Gives the visible paths that the tracer wants to it, as straight strokes. */
+export function traceStrokes(page: PageAccess, { drawings }: PageObjects, { wants, onStroke }: Tracer): void {
   const { call, scratch, float } = page;
   for (const { paths, toDisplay } of drawings) {
     const [a, b, c, d] = toDisplay.map(Math.abs) as [number, number, number, number];
@@ -47,10 +58,9 @@ export function traceStrokes(
       const width = float(2) - float(0);
       const height = float(3) - float(1);
       const radiusPt = Math.max(a * width + c * height, b * width + d * height) / 2;
-      const listener = listenerFor(transform(toDisplay, centreOfRectInScratch(page)), radiusPt);
-      if (!listener) continue;
+      if (!wants(transform(toDisplay, centreOfRectInScratch(page)), radiusPt) || isMask(page, path)) continue;
       call.FPDFPageObj_GetMatrix(path, scratch);
-      tracePath(page, path, compose(matrixInScratch(page), toDisplay), listener);
+      tracePath(page, path, compose(matrixInScratch(page), toDisplay), onStroke);
     }
   }
 }

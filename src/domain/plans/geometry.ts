@@ -17,8 +17,8 @@ export interface Frame extends Point {
 /** As in PDF and SVG: x′ = a·x + c·y + e and y′ = b·x + d·y + f. */
 export type Matrix = readonly [a: number, b: number, c: number, d: number, e: number, f: number];
 
-export function transform([a, b, c, d, e, f]: Matrix, { x, y }: Point): Point {
-  return { x: a * x + c * y + e, y: b * x + d * y + f };
+export function transform(matrix: Matrix, { x, y }: Point): Point {
+  return { x: matrix[0] * x + matrix[2] * y + matrix[4], y: matrix[1] * x + matrix[3] * y + matrix[5] };
 }
 
 export function distance(a: Point, b: Point): number {

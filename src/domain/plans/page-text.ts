@@ -4,8 +4,13 @@ import type { PageSize } from './plan';
 /** The closed figure that is drawn around a short phrase. */
 export interface Outline {
   shape: 'pill' | 'circle' | 'box' | 'hexagon' | 'diamond';
+  /** How far it reaches towards the corners of its box: 1 for a box, 0.71 for a circle, 0.5 for a diamond. */
+  fullness: number;
   heightPt: number;
 }
+
+/** The pen of text that comes from an annotation, which names no font. */
+export const NO_PEN = -1;
 
 /** Words that follow each other on one baseline. */
 export interface Phrase extends Frame {

@@ -85,7 +85,7 @@ export const de: typeof en = {
     summary: 'Liste und Plan',
     result: {
       same: 'Gleich',
-      otherBasis: 'Gleich bei anderer Maßart',
+      otherBasis: 'Gleich bei anderem Maßbezug',
       differs: 'Abweichend',
       notStated: 'Ohne Angabe',
     },
@@ -95,7 +95,7 @@ export const de: typeof en = {
     keep: 'Listenmaß behalten',
     kept: 'Listenmaß behalten',
     taken: '{{number}} hat jetzt {{size}}.',
-    converted: 'In der Maßart dieses Auftrags ist das Planmaß {{size}}.',
+    converted: 'Im Maßbezug dieses Auftrags ist das Planmaß {{size}}.',
     noneTitle: 'Keine Unterschiede',
     noneMessage: 'Wo ein Plan an einer Tür ein Maß nennt, wird es mit der Liste abgeglichen.',
     differsTitle: 'Im Plan steht {{size}}',

@@ -10,6 +10,9 @@ const MM_PER_POINT = MM_PER_UNIT.in / 72;
 const FURTHEST_ON_AXIS_MM = 2400;
 const FURTHEST_BESIDE_JAMB_MM = 400;
 
+/** Some programs write the size along the axis instead of across it, inside the swing. */
+const WITHIN_SWING_MM = 1200;
+
 /** A size stands on its door's axis, so a step along the wall tells far more than a step away from it. */
 const ALONG_WEIGHT = 3;
 
@@ -18,7 +21,9 @@ function misfit(stated: StatedSize, tag: Sighting, mmPerPt: number): number {
   const { x, y } = seenFrom(stated, tag);
   const [alongMm, awayMm] = [Math.abs(x) * mmPerPt, Math.abs(y) * mmPerPt];
   const besideMm = Math.max(0, alongMm - stated.size.widthMm / 2);
-  const isOnAxis = besideMm < FURTHEST_BESIDE_JAMB_MM && awayMm < FURTHEST_ON_AXIS_MM;
+  const isOnAxis =
+    (besideMm < FURTHEST_BESIDE_JAMB_MM && awayMm < FURTHEST_ON_AXIS_MM) ||
+    Math.hypot(alongMm, awayMm) < WITHIN_SWING_MM;
   const isAtTag = Math.abs(y) < 3 * tag.sizePt && Math.abs(x) < (stated.lengthPt + tag.lengthPt) / 2 + 2 * tag.sizePt;
   if (isAtTag) return Math.hypot(alongMm, awayMm);
   return isOnAxis ? Math.hypot(alongMm, awayMm) + ALONG_WEIGHT * besideMm : Infinity;

@@ -1,11 +1,12 @@
 import { groupBy } from '../../group-by';
 import { memoize } from '../../memoize';
 import { seenFrom } from '../geometry';
+import type { Phrase } from '../page-text';
 import type { Label } from './labels';
 import { groupByLook } from './looks';
 import { hasDoorLetter, isDistinctive, isLong, isPlainFigure, patternOf } from './numbers';
-import { linesAround, phrasesBeside, type Sheet } from './sheet';
-import { AREA, MEASURE_AT_END, plainWordsIn, RATING, SHEET_NUMBER, UNIT_AT_START } from './vocabulary';
+import { linesAround, overlap, phrasesBeside, type Sheet } from './sheet';
+import { AREA, FIRE_RATING, MEASURE_AT_END, plainWordsIn, RATING, SHEET_NUMBER, UNIT_AT_START } from './vocabulary';
 
 /** The labels of a sheet that are drawn and built alike, listed or not. They tend to be the same kind of thing. */
 type Peers = readonly Label[];
@@ -17,35 +18,44 @@ const ENOUGH_PEERS = 4;
 const isQuantity: Cue = ({ key, before, after }) =>
   isPlainFigure(key) && (UNIT_AT_START.test(after) || MEASURE_AT_END.test(before) || /^[x×] ?\d/i.test(after));
 
-/** A tag stands alone or with the door's data. A figure needs only one other word to be something else. */
-const isInRunningText: Cue = ({ key, before, after }) =>
-  plainWordsIn(`${before} ${after}`).length >= (isDistinctive(key) && !before ? 3 : 1);
+/** A tag stands alone, or leads a few words about its door. */
+const isInRunningText: Cue = ({ key, before, after }) => {
+  const rest = `${before} ${after}`.split(' ').filter((word) => word && patternOf(word) !== patternOf(key));
+  return rest.length > 7 || plainWordsIn(rest.join(' ')).length >= (isDistinctive(key) && !before ? 3 : 1);
+};
 
-const hasName = memoize((label: Label, sheet: Sheet) =>
-  linesAround(sheet, label.phrase, 2.7).some(({ text }) => plainWordsIn(text).length > 0),
-);
+/** Door stamps with long numbers are full of abbreviations, which are no names. */
+const namesIn = (lines: Phrase[], { key }: Label) =>
+  lines.flatMap(({ text }) => plainWordsIn(text)).filter((word) => word.length > 3 || !isLong(key));
 
-const hasArea = memoize((label: Label, sheet: Sheet) =>
-  linesAround(sheet, label.phrase, 4).some(({ text }) => AREA.test(text)),
-);
+const stampAround = memoize((label: Label, sheet: Sheet) => ({
+  name: namesIn(linesAround(sheet, label.phrase, 2.7), label)[0],
+  hasArea: linesAround(sheet, label.phrase, 4).some(({ text }) => AREA.test(text)),
+  hasNameNearby: namesIn(linesAround(sheet, label.phrase, 3.5, overlap), label).length > 0,
+}));
 
-/** Door stamps with long numbers carry words too, but never an area. */
-const readsAsRoom = (label: Label, sheet: Sheet) =>
-  hasArea(label, sheet) || (!isLong(label.key) && hasName(label, sheet));
-
-const shareOfRooms = memoize(
-  (peers: Peers, sheet: Sheet) => peers.filter((peer) => readsAsRoom(peer, sheet)).length / peers.length,
-);
+const stampsAmong = memoize((peers: Peers, sheet: Sheet) => {
+  const stamps = peers.map((peer) => stampAround(peer, sheet));
+  const share = (holds: (stamp: (typeof stamps)[number]) => unknown) => stamps.filter(holds).length / stamps.length;
+  return {
+    stamped: share(({ name, hasArea }) => name ?? hasArea),
+    nearNames: share(({ hasNameNearby, hasArea }) => hasNameNearby || hasArea),
+    namesVary: new Set(stamps.flatMap(({ name }) => name ?? [])).size >= 3,
+  };
+});
 
 /**
  * A room stamp has the room's name or area directly above or below its number. Its peers tell a tag that
  * strayed under a name from a room, and a room whose name was moved aside from a tag.
  */
 const isRoomStamp: Cue = (label, sheet, peers) => {
-  const share = peers.length < ENOUGH_PEERS ? 0.5 : shareOfRooms(peers, sheet);
-  if (hasDoorLetter(label.key)) return share >= 0.25 && hasArea(label, sheet);
-  if (isPlainFigure(label.key) && !label.phrase.outline && hasName(label, sheet)) return true;
-  return share >= (readsAsRoom(label, sheet) ? 0.25 : 0.8);
+  const { name, hasArea, hasNameNearby } = stampAround(label, sheet);
+  if (peers.length < ENOUGH_PEERS) return hasArea || (name !== undefined && !hasDoorLetter(label.key));
+  const { stamped, nearNames, namesVary } = stampsAmong(peers, sheet);
+  // One word on every stamp is a caption of the door symbol.
+  if (hasDoorLetter(label.key) || (isLong(label.key) && !namesVary)) return stamped >= 0.25 && hasArea;
+  if (name && isPlainFigure(label.key) && !label.phrase.outline) return true;
+  return nearNames >= 0.8 || (stamped >= 0.25 && (hasNameNearby || hasArea));
 };
 
 const repeatsAmongUnlisted = memoize((peers: Peers) => {
@@ -70,6 +80,11 @@ const isCallout: Cue = ({ key, phrase }, sheet) =>
 /** Grid lines and drawing titles are numbered from 1 too, in larger type than the plan's notes. */
 const isHeading: Cue = ({ key, sizePt }, { usualSizePt }) => key.length <= 2 && sizePt > 1.4 * usualSizePt;
 
+/** `T30` beside another door's number is that door's fire rating. */
+const isFireRating: Cue = ({ key, phrase }, sheet) =>
+  FIRE_RATING.test(key) &&
+  linesAround(sheet, phrase, 2.5, overlap).some(({ text }) => /^t\d+$/i.test(text) && !FIRE_RATING.test(text));
+
 const CUES = {
   quantity: isQuantity,
   runningText: isInRunningText,
@@ -77,6 +92,7 @@ const CUES = {
   dimension: isDimension,
   callout: isCallout,
   heading: isHeading,
+  rating: isFireRating,
 };
 
 /** What a label may be instead of a door tag. */

@@ -1,8 +1,8 @@
 import { normaliseNumber } from '../../doors/number';
-import type { Frame } from '../geometry';
+import { seenFrom, type Frame } from '../geometry';
 import type { Phrase } from '../page-text';
-import { familyOf, isDistinctive, looseKeyOf, patternOf, type NumberIndex } from './numbers';
-import { partOf } from './sheet';
+import { familyOf, isDistinctive, isPlainFigure, looseKeyOf, patternOf, type NumberIndex } from './numbers';
+import { linesAround, partOf, type Sheet } from './sheet';
 
 /** Whole words on a plan that are a listed door's number, or are built like one. */
 export interface Label extends Frame {
@@ -76,8 +76,34 @@ function labelsInReading(phrase: Phrase, reading: string, index: NumberIndex): L
 }
 
 /** Text that was printed over counts as patched only where that spells a listed number. */
-export function labelsIn(phrase: Phrase, index: NumberIndex): Label[] {
+function labelsIn(phrase: Phrase, index: NumberIndex): Label[] {
   const patched = phrase.patched ? labelsInReading(phrase, phrase.patched, index) : [];
   const isPatched = patched.some(({ listed, key }) => listed && isDistinctive(key));
   return isPatched ? patched : labelsInReading(phrase, phrase.text, index);
+}
+
+/** A small circle holds `D` above `01`, or `101` above `A`, and its dividing line stands for the separator. */
+function twoLineLabel(sheet: Sheet, phrase: Phrase, { keys, heads }: NumberIndex): Label | undefined {
+  if (!heads.has(keyOf(phrase.text)) || keys.has(keyOf(phrase.text))) return undefined;
+  const tail = linesAround(sheet, phrase, 1.7).find((line) => seenFrom(phrase, line).y > 0 && line.pen === phrase.pen);
+  const text =
+    tail &&
+    ['', '.', '-', '/', '_', ' '].map((mark) => phrase.text + mark + tail.text).find((each) => keys.has(keyOf(each)));
+  // Stair treads and fractions stack figures too.
+  if (!tail || !text || (isPlainFigure(text) && text.length < 5)) return undefined;
+  const centre = { x: (phrase.x + tail.x) / 2, y: (phrase.y + tail.y) / 2 };
+  return {
+    ...partOf(phrase, 0, phrase.text.length),
+    ...centre,
+    text,
+    key: keyOf(text),
+    listed: true,
+    phrase,
+    before: '',
+    after: '',
+  };
+}
+
+export function labelsOn(sheet: Sheet, index: NumberIndex): Label[] {
+  return sheet.phrases.flatMap((phrase) => twoLineLabel(sheet, phrase, index) ?? labelsIn(phrase, index));
 }

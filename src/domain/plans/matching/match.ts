@@ -61,7 +61,9 @@ export function matchPlan(surveys: Survey[]): Findings {
   // A room stamp that lost to the tag must not take the size of the door beside it.
   const tags = [
     ...unlisted,
-    ...rankings.flatMap(({ hits }) => hits.filter(({ doubt }, index) => index === 0 || !doubt)),
+    ...rankings.flatMap(({ hits }) =>
+      hits.filter(({ doubt, style }, index) => index === 0 || (!doubt && style === hits[0]?.style)),
+    ),
   ];
   const tagsByPage = groupBy(tags, ({ page }) => page);
   const pages = new Map(

@@ -40,12 +40,18 @@ export function isDistinctive(key: string): boolean {
   return hasDoorLetter(key) || (key.length >= 4 && !isPlainFigure(key));
 }
 
+function headsOf(key: string): string[] {
+  return Array.from(key.matchAll(/\p{L}+|\d+|./gu), ({ index }) => key.slice(0, index)).slice(1);
+}
+
 /** An order's door numbers, ready for looking up. */
 export interface NumberIndex {
   keys: Set<string>;
   looseKeys: Set<string>;
   families: Set<string>;
   mostWords: number;
+  /** The beginnings after which a number could break onto a second line. */
+  heads: Set<string>;
 }
 
 export function indexNumbers(numbers: readonly string[]): NumberIndex {
@@ -55,6 +61,7 @@ export function indexNumbers(numbers: readonly string[]): NumberIndex {
     keys: new Set(keys),
     looseKeys: new Set(keys.map(looseKeyOf)),
     families,
+    heads: new Set(keys.flatMap(headsOf)),
     mostWords: [...families].reduce((most, family) => Math.max(most, family.split(' ').length), 1),
   };
 }

@@ -11,6 +11,8 @@ const TALLEST_ROW = 5;
 const USUAL_ROW = 3;
 const NEXT_CELLS = 40;
 
+const MANY_ROWS = 6;
+
 const rowsApart = (upper: Label, lower: Label) => seenFrom(upper, lower).y / upper.sizePt;
 
 /** Labels that stand one below another, from the top. */
@@ -66,21 +68,31 @@ function isSchedule(sheet: Sheet, column: Label[]): boolean {
     pairs.filter((pair) => holds(...pair)).length >= 0.6 * pairs.length;
   if (standsUnderHeader(sheet, top)) return mostRows((upper, lower) => sharedColumns(sheet, upper, lower) >= 1);
   // Like rooms above each other line their tags up too, but further apart or each in its outline.
+  const tallest = column.length >= MANY_ROWS ? TALLEST_ROW : USUAL_ROW;
   const isBare = ({ phrase: { outline } }: Label) => !outline || outline.shape === 'box';
   return (
     column.length >= 3 &&
     mostRows(
-      (upper, lower) => isBare(lower) && rowsApart(upper, lower) < USUAL_ROW && sharedColumns(sheet, upper, lower) >= 2,
+      (upper, lower) => isBare(lower) && rowsApart(upper, lower) < tallest && sharedColumns(sheet, upper, lower) >= 2,
     )
+  );
+}
+
+/** A heading for a storey can part a row or two from the rest. */
+function continues(schedule: Label[], label: Label): boolean {
+  return [schedule[0], schedule.at(-1)].some(
+    (end) =>
+      end?.phrase.pen === label.phrase.pen &&
+      areAligned(end, label) &&
+      Math.abs(rowsApart(end, label)) < 2 * TALLEST_ROW,
   );
 }
 
 /** A schedule lists numbers in a close column, each with further cells in its row. Its rows are no hits at all. */
 export function withoutScheduleRows(sheet: Sheet, labels: Label[]): Label[] {
-  const rows = new Set(
-    columnsOf(labels)
-      .filter((column) => isSchedule(sheet, column))
-      .flat(),
-  );
-  return labels.filter((label) => !rows.has(label));
+  const schedules = columnsOf(labels).filter((column) => isSchedule(sheet, column));
+  const rows = new Set(schedules.flat());
+  const isStrayRow = (label: Label) =>
+    schedules.some((schedule) => continues(schedule, label)) && cellsBeside(sheet, label).length >= 2;
+  return labels.filter((label) => !rows.has(label) && !isStrayRow(label));
 }

@@ -26,11 +26,16 @@ export function areAligned(a: Frame, b: Frame): boolean {
   return areParallel(a, b) && (Math.abs(x) < 0.7 * a.sizePt || Math.abs(Math.abs(x) - overhangPt) < 0.3 * a.sizePt);
 }
 
+/** One stands at least partly over the other. */
+export function overlap(a: Frame, b: Frame): boolean {
+  return areParallel(a, b) && Math.abs(seenFrom(a, b).x) < (a.lengthPt + b.lengthPt) / 2;
+}
+
 /** The lines stacked above and below a phrase, as far as `reach` font sizes. */
-export function linesAround(sheet: Sheet, phrase: Phrase, reach: number): Phrase[] {
+export function linesAround(sheet: Sheet, phrase: Phrase, reach: number, areStacked = areAligned): Phrase[] {
   return sheet.near(phrase, 2 * reach * phrase.sizePt).filter((other) => {
     const away = Math.abs(seenFrom(phrase, other).y) / Math.max(phrase.sizePt, other.sizePt);
-    return away > 0.5 && away < reach && areWithin(2.2, phrase.sizePt, other.sizePt) && areAligned(phrase, other);
+    return away > 0.5 && away < reach && areWithin(2.2, phrase.sizePt, other.sizePt) && areStacked(phrase, other);
   });
 }
 

@@ -3,7 +3,7 @@ import type { Size } from '../../sizes/millimetres';
 import { readFigure, readSize, sizeFromFigures } from '../../sizes/read';
 import { seenFrom, type Frame } from '../geometry';
 import type { Phrase } from '../page-text';
-import { linesAround, partOf, phrasesBeside, type Sheet } from './sheet';
+import { linesAround, overlap, partOf, phrasesBeside, type Sheet } from './sheet';
 import { NOT_A_DOOR } from './vocabulary';
 
 /** A width and height on a plan that could be a door's. */
@@ -11,7 +11,7 @@ export interface StatedSize extends Frame {
   size: Size;
 }
 
-const METRIC = String.raw`\d+(?:[.,]\d+)?⁵?(?: ?[cm]?m\b)?`;
+const METRIC = String.raw`(?:\d*[.,])?\d+⁵?(?: ?[cm]?m\b)?`;
 const INCHES = String.raw`\d+(?: \d+/\d+)?["”]`;
 const IMPERIAL = String.raw`(?:\d+['’](?:[ -]*${INCHES})?|${INCHES})`;
 const FIGURE = String.raw`(?:\d ?\(${IMPERIAL}\)|(?:\(\d\) ?)?${IMPERIAL}|${METRIC})`;
@@ -30,7 +30,7 @@ function sizeInLine(phrase: Phrase): StatedSize | undefined {
 
 /** The height stands directly under the width, across the dimension line. Two dimension chains lie further apart. */
 function heightUnder(sheet: Sheet, width: Phrase): Phrase | undefined {
-  return linesAround(sheet, width, 1.75).find((line) => seenFrom(width, line).y > 0 && readFigure(line.text));
+  return linesAround(sheet, width, 1.9).find((line) => seenFrom(width, line).y > 0 && readFigure(line.text));
 }
 
 function stackedSize(width: Phrase, height: Phrase): StatedSize | undefined {
@@ -43,12 +43,8 @@ function stackedSize(width: Phrase, height: Phrase): StatedSize | undefined {
 
 /** A window's size comes with its sill height, in the same line or the next. */
 function isMarkedAsOther(sheet: Sheet, line: Phrase): boolean {
-  const isNextLine = (other: Phrase) => {
-    const { x, y } = seenFrom(line, other);
-    return Math.abs(y) < 1.9 * line.sizePt && Math.abs(x) < (line.lengthPt + other.lengthPt) / 2;
-  };
+  const marks = [line, ...linesAround(sheet, line, 1.9, overlap), ...phrasesBeside(sheet, line, 1)];
   // A mark with a size of its own, as in `WD 30/25`, speaks of that.
-  const marks = [...sheet.near(line, 2 * line.sizePt).filter(isNextLine), ...phrasesBeside(sheet, line, 1)];
   return marks.some((mark) => NOT_A_DOOR.test(mark.text) && (mark === line || !PAIR.test(mark.text)));
 }
 

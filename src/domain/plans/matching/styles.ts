@@ -61,9 +61,8 @@ export function stylesOf(sightings: Sighting[]): Map<Sighting, Style> {
   return styles;
 }
 
-/** Where windows are numbered like doors, either style could be the doors'. */
-export function isContested(style: Style, all: Iterable<Style>): boolean {
-  if (style.look.outline?.shape === 'pill') return false;
+/** Whether another style shows half of this one's numbers too: windows that count like doors, or a legend. */
+export function isEchoed(style: Style, others: Style[]): boolean {
   const sharedWith = (other: Style) => [...other.keys].filter((key) => style.keys.has(key)).length;
-  return [...all].some((other) => other !== style && sharedWith(other) >= style.keys.size / 2);
+  return others.some((other) => other !== style && sharedWith(other) >= Math.max(2, style.keys.size / 2));
 }

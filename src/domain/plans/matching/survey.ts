@@ -4,7 +4,7 @@ import { indexFrames } from '../grid';
 import type { PageText } from '../page-text';
 import type { PageSize } from '../plan';
 import { doubtsAbout, type Doubt } from './cues';
-import { labelsIn, type Label } from './labels';
+import { labelsOn, type Label } from './labels';
 import type { Look } from './looks';
 import type { NumberIndex } from './numbers';
 import { withoutScheduleRows } from './schedule';
@@ -47,10 +47,7 @@ function landmarksOn({ phrases }: Sheet, tags: Sighting[]): Landmark[] {
 export function surveyPage(text: PageText, index: NumberIndex): Survey {
   const sheet = sheetOf(text);
   const { page, widthPt, heightPt, phrases } = sheet;
-  const labels = withoutScheduleRows(
-    sheet,
-    phrases.flatMap((phrase) => labelsIn(phrase, index)),
-  );
+  const labels = withoutScheduleRows(sheet, labelsOn(sheet, index));
   const doubts = doubtsAbout(sheet, labels);
   const sightings = labels
     .map((label): Sighting => {

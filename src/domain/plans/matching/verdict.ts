@@ -1,7 +1,10 @@
 import { areWithin } from '../geometry';
-import { hasDoorLetter, isDistinctive, isLong } from './numbers';
-import { isContested, stylesOf, type Style } from './styles';
+import { NO_PEN } from '../page-text';
+import { isRound } from './looks';
+import { hasDoorLetter, isDistinctive, isLong, isPlainFigure } from './numbers';
+import { isEchoed, stylesOf, type Style } from './styles';
 import type { Sighting } from './survey';
+import { FIRE_RATING } from './vocabulary';
 
 /** A sighting, judged against the rest of its plan. */
 export interface Candidate extends Sighting {
@@ -12,35 +15,55 @@ export interface Candidate extends Sighting {
 
 const isEmbedded = ({ doubt }: Sighting) => doubt === 'quantity' || doubt === 'runningText';
 
+/** What a plan's styles say about its door tags. */
+interface Convention {
+  trusted: Style[];
+  /** Styles whose numbers are mostly found in another style as well. */
+  echoed: Set<Style>;
+}
+
+function isSure(sighting: Sighting, style: Style, { trusted, echoed }: Convention): boolean {
+  const { key, sizePt } = sighting;
+  if (isDistinctive(key) && !FIRE_RATING.test(key)) {
+    if (echoed.has(style) && !(style.trusted && isRound(sighting))) return false;
+    // Walls and furniture can blur an outline, so for a number like `101A` the size of its type is enough.
+    const fitsType = trusted.length === 0 || trusted.some(({ look }) => areWithin(1.1, look.sizePt, sizePt));
+    return style.trusted || fitsType || isLong(key) || hasDoorLetter(key);
+  }
+  // Stair treads, keynotes, windows and wall types all count from 1.
+  return style.trusted && !echoed.has(style) && (key.length > 2 || /^[td]\d/.test(key) || isRound(sighting));
+}
+
+/** A lone figure in other type, on a plan whose door tags are all round: a house number, a level, a count. */
+function isStrayFigure({ key, outline, pen, sizePt }: Sighting, style: Style, { trusted }: Convention): boolean {
+  // The size of SHX lettering is a guess, so it tells nothing.
+  if (!isPlainFigure(key) || outline || pen === NO_PEN || trusted.length === 0) return false;
+  return trusted.every(
+    ({ look, keys }) =>
+      isRound(look) && keys.size > 2 * style.keys.size && (look.pen !== pen || !areWithin(1.1, look.sizePt, sizePt)),
+  );
+}
+
+function verdictOn(sighting: Sighting, style: Style, convention: Convention): Candidate['verdict'] {
+  const { doubt, key } = sighting;
+  if (doubt === 'quantity' || isStrayFigure(sighting, style, convention)) return 'other';
+  if (!doubt) return isSure(sighting, style, convention) ? 'sure' : 'possible';
+  if (doubt === 'runningText' && !isDistinctive(key)) return 'other';
+  // It takes both a doubt and a look unlike the door tags to rule a hit out. Bare tags look much like dimensions.
+  const yardsticks = convention.trusted.filter(({ look }) => doubt !== 'dimension' || look.outline);
+  return style.trusted || yardsticks.length === 0 ? 'doubtful' : 'other';
+}
+
 export function judge(sightings: Sighting[]): Candidate[] {
   const styles = stylesOf(sightings);
-  const all = new Set(styles.values());
-  const trusted = [...all].filter((style) => style.trusted);
-  const undisputed = new Set(trusted.filter((style) => !isContested(style, all)));
-
-  function isSure({ key, sizePt, outline }: Sighting, style: Style): boolean {
-    if (isLong(key) || (hasDoorLetter(key) && !/^t[369]0$/.test(key))) return true;
-    // Walls and furniture can blur an outline, so for a number like `101A` the size of its type is enough.
-    if (isDistinctive(key))
-      return trusted.length === 0 || trusted.some(({ look }) => areWithin(1.1, look.sizePt, sizePt));
-    // Stair treads, keynotes, windows and wall types all count from 1.
-    return (
-      undisputed.has(style) &&
-      (key.length > 2 || outline?.shape === 'pill' || outline?.shape === 'circle' || /^[td]/.test(key))
-    );
-  }
-
-  function verdictOn(sighting: Sighting, style: Style): Candidate['verdict'] {
-    if (!sighting.doubt) return isSure(sighting, style) ? 'sure' : 'possible';
-    if (sighting.doubt === 'quantity') return 'other';
-    if (isEmbedded(sighting))
-      return isDistinctive(sighting.key) && (style.trusted || trusted.length === 0) ? 'doubtful' : 'other';
-    return trusted.length > 0 && !style.trusted ? 'other' : 'doubtful';
-  }
-
+  const all = [...new Set(styles.values())].filter(({ keys }) => keys.size > 0);
+  const convention = {
+    trusted: all.filter((style) => style.trusted),
+    echoed: new Set(all.filter((style) => isEchoed(style, all))),
+  };
   return sightings.flatMap((sighting) => {
     const style = styles.get(sighting);
-    return style ? { ...sighting, style, verdict: verdictOn(sighting, style) } : [];
+    return style ? { ...sighting, style, verdict: verdictOn(sighting, style, convention) } : [];
   });
 }
 

@@ -28,6 +28,8 @@ export const NOT_A_DOOR =
   /(?<!\p{L})(brh|br\.?h|rbh|fbh|fph|rph|brüst\p{L}*|sill|borstw\p{L}*|fenster|window|wd|dd|bd|ws)(?!\p{L})/iu;
 
 export const SHEET_NUMBER = /^[a-z]{1,2}\d?[-. ]?\d{1,3}([.-]\d{1,2})?[a-z]?$/i;
+/** The German fire ratings, which a list that counts T1, T2 and so on also has as door numbers. */
+export const FIRE_RATING = /^t[369]0$/i;
 export const RATING = /^(t|f|ei|ew|fd|rc|rs)\d? ?-?\d/i;
 
 export const NUMBER_HEADER = /^((door|tür|deur|opening)[- ]?)?(no|nr|num|number|nummer|mark|merk|tag|id|pos|#)\.?:?$/i;

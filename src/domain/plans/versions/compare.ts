@@ -2,7 +2,7 @@ import { dequal } from 'dequal';
 import { naturalKey, normaliseNumber, sortByKey } from '../../doors/number';
 import { groupBy } from '../../group-by';
 import type { Place } from '../place-pin';
-import { isSamePlace, pairSheets, type Reading, type SheetPair } from './pair-sheets';
+import { isOn, isSamePlace, pairSheets, type Reading, type SheetPair } from './pair-sheets';
 
 export const CHANGE_KINDS = ['added', 'removed', 'moved', 'resized'] as const;
 
@@ -49,23 +49,33 @@ function changesOf(pairs: SheetPair[], olds: Place[], news: Place[]): Omit<DoorC
   );
 }
 
-/** A scan can carry a line of real text, such as a stamp or the scanner's name. It has nothing in common with a drawing. */
-function isReadable(version: Reading[]): boolean {
-  return version.every(({ surveys }) => surveys.some(({ hasText }) => hasText));
+/** Where the other version has a scanned sheet, a door can be missed only on a sheet whose partner has text. */
+function couldBeSeen(place: Place, other: Reading[], pairs: SheetPair[]): boolean {
+  const scans = other.flatMap(({ plan, surveys }) =>
+    surveys.flatMap(({ page, hasText }) => (hasText ? [] : { planId: plan.id, page })),
+  );
+  const partners = pairs.flatMap(({ before, after }) =>
+    isOn(before, place) ? after : isOn(after, place) ? before : [],
+  );
+  return scans.length === 0 || partners.some((partner) => !scans.some((scan) => isOn(partner, scan)));
 }
 
 export function compareReadings(oldVersion: Reading[], newVersion: Reading[], numbers: readonly string[]): Comparison {
   const pairs = pairSheets(oldVersion, newVersion);
-  if (!isReadable(oldVersion) || !isReadable(newVersion)) return { readable: false, pairs, changes: [] };
+  const [olds, news] = [tagsOf(oldVersion), tagsOf(newVersion)];
+  // A scan can carry a line of real text, such as a stamp. What gives it away is that no door at all is left.
+  const isScan = (version: Reading[], tags: typeof olds) =>
+    tags.size === 0 &&
+    (olds.size + news.size > 1 || !version.some(({ surveys }) => surveys.some(({ hasText }) => hasText)));
+  if (isScan(oldVersion, olds) || isScan(newVersion, news)) return { readable: false, pairs, changes: [] };
 
   const listed = new Map(numbers.map((number) => [normaliseNumber(number), number]));
-  const [olds, news] = [tagsOf(oldVersion), tagsOf(newVersion)];
   const changes = [...new Map([...olds, ...news])].flatMap(([key, [tag]]) => {
     const placesIn = (tags: typeof olds) => tags.get(key)?.map(({ place }) => place) ?? [];
-    return changesOf(pairs, placesIn(olds), placesIn(news)).map((change) => ({
-      ...change,
-      number: listed.get(key) ?? tag.number,
-    }));
+    const lacking = olds.has(key) ? !news.has(key) && newVersion : oldVersion;
+    if (lacking && !couldBeSeen(tag.place, lacking, pairs)) return [];
+    const number = listed.get(key) ?? tag.number;
+    return changesOf(pairs, placesIn(olds), placesIn(news)).map((change) => ({ ...change, number }));
   });
   return { readable: true, pairs, changes: sortByKey(changes, ({ number }) => naturalKey(number)) };
 }

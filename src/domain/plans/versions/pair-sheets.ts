@@ -79,7 +79,7 @@ export function pairSheets(oldVersion: Reading[], newVersion: Reading[]): SheetP
     .map(({ before, after, matrix }) => ({ before: before.ref, after: after.ref, alignment: matrix }));
 }
 
-export function isOn(sheet: Pick<SheetRef, 'planId' | 'page'>, { planId, page }: Place): boolean {
+export function isOn(sheet: SheetRef, { planId, page }: Pick<Place, 'planId' | 'page'>): boolean {
   return sheet.planId === planId && sheet.page === page;
 }
 

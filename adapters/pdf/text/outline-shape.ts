@@ -14,6 +14,8 @@ export interface Stroke {
 const PLAY_PT = 0.7;
 const JOINT_PT = 0.2;
 
+// The least fullness of each.
+const ROUND = 0.68;
 const BOX = 0.95;
 
 /** Where the line through `origin` meets strokes, in multiples of `direction`. */
@@ -48,56 +50,59 @@ function evenPairs(found: number[], leastPt: number, slackPt: number) {
     .slice(0, 6);
 }
 
-/** The multiples of `direction` at which all four of its mirror images meet a stroke. */
-function mirroredCrossings(strokes: Stroke[], centre: Point, direction: Point): number[] {
+/** The multiples of `direction` at which all four of its mirror images meet a stroke, the most exact first. */
+function mirroredCrossings(strokes: Stroke[], centre: Point, direction: Point) {
   const falling = crossings(strokes, centre, direction);
   const rising = crossings(strokes, centre, { x: direction.x, y: -direction.y });
-  const play = PLAY_PT / Math.hypot(direction.x, direction.y);
-  const meets = (found: number[], at: number) => found.some((other) => Math.abs(other - at) < play);
+  const lengthPt = Math.hypot(direction.x, direction.y);
+  const missPt = (found: number[], at: number) =>
+    lengthPt * found.reduce((least, other) => Math.min(least, Math.abs(other - at)), Infinity);
   return falling
-    .filter((at) => at > 0 && at < 1 + play && meets(falling, -at) && meets(rising, at) && meets(rising, -at))
-    .sort((a, b) => b - a);
+    .filter((at) => at > 0.46 && at < 1 + PLAY_PT / lengthPt)
+    .map((at) => ({ at, errorPt: Math.max(missPt(falling, -at), missPt(rising, at), missPt(rising, -at)) }))
+    .filter(({ errorPt }) => errorPt < PLAY_PT)
+    .sort((a, b) => a.errorPt - b.errorPt);
 }
 
-/** Of the convex figure, if there is one, that touches all four sides of the box with this corner. */
-function fullnessOf(strokes: Stroke[], centre: Point, { x, y }: Point): number | undefined {
+/** The convex figures that touch all four sides of the box with this corner. */
+function figuresIn(strokes: Stroke[], centre: Point, { x, y }: Point) {
+  const diagonal = mirroredCrossings(strokes, centre, { x, y });
+  if (diagonal.length === 0) return [];
   const between = [
-    { x: x / 2, y },
-    { x, y: y / 2 },
+    mirroredCrossings(strokes, centre, { x: x / 2, y }),
+    mirroredCrossings(strokes, centre, { x, y: y / 2 }),
   ];
-  const isConvex = (fullness: number) => {
+  return diagonal.flatMap(({ at: fullness, errorPt }) => {
     const [least, most] = [(2 * fullness) / (1 + fullness) - 0.04, fullness / (1 - fullness / 2) + 0.04];
-    return between.every((direction) =>
-      mirroredCrossings(strokes, centre, direction).some((at) => at > least && at < most),
-    );
-  };
-  const found = mirroredCrossings(strokes, centre, { x, y }).filter(
-    (fullness) => fullness > 0.46 && isConvex(fullness),
-  );
-  return found.find((fullness) => fullness < BOX) ?? found[0];
+    const [steep, flat] = between.map((found) => found.find(({ at }) => at > least && at < most));
+    // A figure leaner than a circle has straight sides.
+    if (!steep || !flat || (fullness < ROUND && Math.min(steep.at, flat.at) > least + 0.08)) return [];
+    const outline = {
+      shape: shapeOf(fullness, x / y),
+      fullness: Math.round(100 * fullness) / 100,
+      heightPt: Math.round(20 * y) / 10,
+    };
+    return { outline, errorPt: errorPt + steep.errorPt + flat.errorPt };
+  });
 }
 
 function shapeOf(fullness: number, aspect: number): Outline['shape'] {
   if (fullness < 0.57) return 'diamond';
-  if (fullness < 0.68) return 'hexagon';
+  if (fullness < ROUND) return 'hexagon';
   if (fullness >= BOX) return 'box';
   return aspect < 1.15 ? 'circle' : 'pill';
 }
 
-/** The closest figure around the text. Walls and frames make straight ones by chance, so a round one goes first. */
+/** The most regular figure around the text. Walls and frames make exact boxes by chance, so a box has a handicap. */
 export function outlineAround({ sizePt, lengthPt }: Frame, strokes: Stroke[]): Outline | undefined {
-  let straight: Outline | undefined;
-  for (const down of evenPairs(crossings(strokes, { x: 0, y: 0 }, { x: 0, y: 1 }), 0.4 * sizePt, 0.35 * sizePt)) {
-    const sides = crossings(strokes, { x: 0, y: down.middle }, { x: 1, y: 0 });
+  const levels = crossings(strokes, { x: 0, y: 0 }, { x: 0, y: 1 });
+  const figures = evenPairs(levels, 0.4 * sizePt, 0.35 * sizePt).flatMap((down) =>
     // A long number can stick out of an outline of fixed width.
-    for (const along of evenPairs(sides, 0.4 * lengthPt, 0.5 * sizePt)) {
-      const fullness = fullnessOf(strokes, { x: along.middle, y: down.middle }, { x: along.half, y: down.half });
-      if (!fullness) continue;
-      const shape = shapeOf(fullness, along.half / down.half);
-      const outline = { shape, fullness: Math.round(100 * fullness) / 100, heightPt: Math.round(20 * down.half) / 10 };
-      if (shape === 'pill' || shape === 'circle') return outline;
-      straight ??= outline;
-    }
-  }
-  return straight;
+    evenPairs(crossings(strokes, { x: 0, y: down.middle }, { x: 1, y: 0 }), 0.4 * lengthPt, 0.5 * sizePt).flatMap(
+      (along) => figuresIn(strokes, { x: along.middle, y: down.middle }, { x: along.half, y: down.half }),
+    ),
+  );
+  const flaw = ({ outline, errorPt }: (typeof figures)[number]) =>
+    errorPt + (outline.shape === 'box' ? PLAY_PT : 0) + outline.heightPt / 100;
+  return figures.sort((a, b) => flaw(a) - flaw(b))[0]?.outline;
 }

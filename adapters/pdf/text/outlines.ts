@@ -11,6 +11,9 @@ const couldBeTag = ({ text }: Phrase) => text.length <= 2 || (text.length <= 14 
 /** A larger path cannot be an outline, but it can hold many. */
 const LARGEST_RADIUS_PT = 60;
 
+/** In hatching this dense, any figure could be found. */
+const MOST_STROKES = 1500;
+
 /** The square around a phrase in which its outline would lie, with the strokes that stay inside it. */
 interface Surrounding extends Point {
   reachPt: number;
@@ -43,7 +46,11 @@ export function withOutlines(phrases: Phrase[], page: PageAccess, objects: PageO
     },
   });
 
-  const outlines = new Map(surroundings.map(({ phrase, strokes }) => [phrase, outlineAround(phrase, strokes)]));
+  const outlines = new Map(
+    surroundings
+      .filter(({ strokes }) => strokes.length < MOST_STROKES)
+      .map(({ phrase, strokes }) => [phrase, outlineAround(phrase, strokes)]),
+  );
   return phrases.map((phrase) => {
     const outline = outlines.get(phrase);
     return outline ? { ...phrase, outline } : phrase;

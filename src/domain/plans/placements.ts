@@ -16,6 +16,7 @@ export interface Placement {
 type Plans = OrderState['plans'];
 type Pins = OrderState['pins'];
 type Floors = OrderState['floors'];
+type PlanState = Pick<OrderState, 'plans' | 'floors' | 'pins'>;
 
 const currentOf = memoize((plans: Plans, floors: Floors): Plan[] =>
   sortByKey(plans.values(), (plan) => naturalKey(`${plan.floorLabel} ${plan.title} ${plan.id}`)).filter(
@@ -24,7 +25,7 @@ const currentOf = memoize((plans: Plans, floors: Floors): Plan[] =>
 );
 
 /** The sheets of each floor's current version. */
-export function currentPlans(state: OrderState): Plan[] {
+export function currentPlans(state: PlanState): Plan[] {
   return currentOf(state.plans, state.floors);
 }
 
@@ -39,8 +40,13 @@ const placementsByPlan = memoize((plans: Plans, pins: Pins) => {
   return byPlan;
 });
 
-export function placementsOn(state: OrderState, planId: string): Placement[] {
-  return placementsByPlan(state.plans, state.pins).get(planId) ?? [];
+/** Every pin of a plan, also those that `placementsOn` leaves out. */
+export function pinsOn(state: OrderState, planId: string): Pin[] {
+  return (
+    placementsByPlan(state.plans, state.pins)
+      .get(planId)
+      ?.map(({ pin }) => pin) ?? []
+  );
 }
 
 const certainty = ({ pin }: Placement): number => (pin.placed ? 2 : (pin.match?.confidence ?? 0));
@@ -55,8 +61,23 @@ const placementsByDoor = memoize((plans: Plans, floors: Floors, pins: Pins) => {
   return byDoor;
 });
 
+/** At most this sure is a hit that reads as a room or a note. */
+const LAST_RESORT = 0.3;
+
+const shownByPlan = memoize((plans: Plans, floors: Floors, pins: Pins) => {
+  const byDoor = placementsByDoor(plans, floors, pins);
+  const isShown = (placement: Placement) =>
+    certainty(placement) > LAST_RESORT || certainty(byDoor.get(placement.doorId) ?? placement) < 1;
+  return new Map(Array.from(placementsByPlan(plans, pins), ([planId, all]) => [planId, all.filter(isShown)]));
+});
+
+/** A plan's pins. One that was a last resort, as on a finish plan, is gone once another plan has the door for sure. */
+export function placementsOn(state: PlanState, planId: string): Placement[] {
+  return shownByPlan(state.plans, state.floors, state.pins).get(planId) ?? [];
+}
+
 /** Where each door is on the current plans, by door id. On two sheets, the surer pin counts. */
-export function currentPlacements(state: OrderState): ReadonlyMap<string, Placement> {
+export function currentPlacements(state: PlanState): ReadonlyMap<string, Placement> {
   return placementsByDoor(state.plans, state.floors, state.pins);
 }
 

@@ -20,9 +20,6 @@ export interface Question {
   confidence: number;
 }
 
-/** At most this sure is a hit that reads as a room or a note. It is no rival to a sure tag on another PDF. */
-const LAST_RESORT = 0.3;
-
 function optionsOf({ plan, pin, hit }: Placement): Option[] {
   const others = pin.match?.hits.filter(({ page, x, y }) => page !== hit.page || x !== hit.x || y !== hit.y) ?? [];
   return [hit, ...others].map((each) => ({ plan, hit: each }));
@@ -31,32 +28,30 @@ function optionsOf({ plan, pin, hit }: Placement): Option[] {
 function questionAbout(shown: Placement, all: Placement[]): Question | null {
   const { placed, match } = shown.pin;
   if (placed && !placed.carried) return null;
-  const isSure = !placed && !match?.ask;
-  const rivals = all.filter(({ pin }) => pin !== shown.pin && (!isSure || (pin.match?.confidence ?? 1) > LAST_RESORT));
-  if (isSure && rivals.length === 0) return null;
+  const rivals = all.filter(({ pin }) => pin !== shown.pin);
+  if (!placed && !match?.ask && rivals.length === 0) return null;
   const options = [shown, ...rivals].flatMap(optionsOf);
   const reason = placed ? 'carried' : options.length > 1 ? 'repeated' : 'doubtful';
   return { reason, options, confidence: (match?.confidence ?? 0) / (rivals.length + 1) };
 }
 
-// The placements stay the same object while doors are measured, and so do the questions.
-const memoOf = memoize((_placements: object): { questions?: Map<string, Question> } => ({}));
-
-/** By door id: the numbers that appear more than once, on one PDF or several, look doubtful, or were carried over. */
-export function questionsOf(state: OrderState): ReadonlyMap<string, Question> {
-  const shown = currentPlacements(state);
-  const memo = memoOf(shown);
-  if (memo.questions) return memo.questions;
+const questionsAmong = memoize((plans: OrderState['plans'], floors: OrderState['floors'], pins: OrderState['pins']) => {
+  const state = { plans, floors, pins };
   const all = groupBy(
     currentPlans(state).flatMap(({ id }) => placementsOn(state, id)),
     ({ doorId }) => doorId,
   );
-  memo.questions = new Map();
-  for (const [doorId, placement] of shown) {
+  const questions = new Map<string, Question>();
+  for (const [doorId, placement] of currentPlacements(state)) {
     const question = questionAbout(placement, all.get(doorId) ?? []);
-    if (question) memo.questions.set(doorId, question);
+    if (question) questions.set(doorId, question);
   }
-  return memo.questions;
+  return questions;
+});
+
+/** By door id: the numbers that appear more than once, on one PDF or several, look doubtful, or were carried over. */
+export function questionsOf({ plans, floors, pins }: OrderState): ReadonlyMap<string, Question> {
+  return questionsAmong(plans, floors, pins);
 }
 
 export interface ReviewItem extends Question {

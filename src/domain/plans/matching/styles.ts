@@ -15,7 +15,7 @@ export interface Style {
 }
 
 /** By convention doors are tagged in pills and circles, windows and wall types in hexagons and diamonds. */
-const CONVENTION: Record<Outline['shape'], number> = { pill: 2, circle: 1.5, box: 1.2, hexagon: 1.2, diamond: 1 };
+const CONVENTION: Record<Outline['shape'], number> = { pill: 2, circle: 1.5, box: 1.2, hexagon: 1, diamond: 1 };
 
 const FEWEST_TAGS = 3;
 

@@ -8,7 +8,7 @@ import { pinId, pinOwners, type Pin } from '../pin';
 import type { Place } from '../place-pin';
 import type { Plan } from '../plan';
 import type { Comparison } from './compare';
-import { carryPlace, isSamePlace, type Reading, type SheetPair } from './pair-sheets';
+import { carryPlace, isOn, isSamePlace, scannedSheets, type Reading, type SheetPair } from './pair-sheets';
 
 /** The step from one version of a floor to the next. */
 export interface Succession extends Comparison {
@@ -45,12 +45,17 @@ function carryPins(state: OrderState, { pairs, arriving }: Succession, oldPins: 
     findings.matches.flatMap(([key, { hits }]) => hits.map((hit) => ({ key, place: { ...hit, planId: plan.id } }))),
   );
   const hitsByKey = groupBy(found, ({ key }) => key);
-  const ontoArriving = pairs.filter(({ after }) => arriving.some(({ plan }) => plan.id === after.planId));
+  const scans = scannedSheets(arriving);
+  const ontoScans = pairs.filter(({ after }) => scans.some((scan) => isOn(after, scan)));
   return oldPins.flatMap((pin) => {
     const door = state.doors.get(pinOwners(pin.id).doorId);
     if (!door) return [];
     const hits = hitsByKey.get(normaliseNumber(door.number))?.map(({ place }) => place) ?? [];
-    const carried = carriedPin(ontoArriving, pin, hits);
+    // Nothing can be matched on a scan, so automatic pins go there as if they had been placed by hand.
+    const carried =
+      pin.placed === undefined && hits.length === 0
+        ? carriedPin(ontoScans, { id: pin.id, placed: pin.match?.hits[0] }, hits)
+        : carriedPin(pairs, pin, hits);
     const planId = (carried ?? hits[0])?.planId;
     if (!planId || (!carried && !pin.dismissedSize)) return [];
     // What the user has already said on the new version stands.

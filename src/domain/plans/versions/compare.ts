@@ -2,7 +2,7 @@ import { dequal } from 'dequal';
 import { naturalKey, normaliseNumber, sortByKey } from '../../doors/number';
 import { groupBy } from '../../group-by';
 import type { Place } from '../place-pin';
-import { isOn, isSamePlace, pairSheets, type Reading, type SheetPair } from './pair-sheets';
+import { isOn, isSamePlace, pairSheets, scannedSheets, type Reading, type SheetPair } from './pair-sheets';
 
 export const CHANGE_KINDS = ['added', 'removed', 'moved', 'resized'] as const;
 
@@ -51,9 +51,7 @@ function changesOf(pairs: SheetPair[], olds: Place[], news: Place[]): Omit<DoorC
 
 /** Where the other version has a scanned sheet, a door can be missed only on a sheet whose partner has text. */
 function couldBeSeen(place: Place, other: Reading[], pairs: SheetPair[]): boolean {
-  const scans = other.flatMap(({ plan, surveys }) =>
-    surveys.flatMap(({ page, hasText }) => (hasText ? [] : { planId: plan.id, page })),
-  );
+  const scans = scannedSheets(other);
   const partners = pairs.flatMap(({ before, after }) =>
     isOn(before, place) ? after : isOn(after, place) ? before : [],
   );

@@ -40,6 +40,10 @@ function sheetsOf(readings: Reading[]) {
   );
 }
 
+export function scannedSheets(version: Reading[]): SheetRef[] {
+  return sheetsOf(version).flatMap(({ survey, ref }) => (survey.hasText ? [] : ref));
+}
+
 /**
  * Pairs the sheets that show the same part of the building, in the order of the new ones. A sheet that was split
  * in two is in two pairs. Those that no text connects are paired in turn if equally many are left.

@@ -1,11 +1,6 @@
 import { PDFDocument, PDFName, PDFRawStream } from '@cantoo/pdf-lib';
 import sharp from 'sharp';
 
-export const plainPhoto = (background, width = 1600, height = 1200) =>
-  sharp({ create: { width, height, channels: 3, background } })
-    .jpeg()
-    .toBuffer();
-
 const channelsOf = (hex) => [...Buffer.from(hex.slice(1), 'hex')];
 const isNear = (channels, data, at) => channels.every((value, channel) => Math.abs(value - data[at + channel]) < 12);
 

@@ -1,5 +1,5 @@
 import * as pdf from '@cantoo/pdf-lib';
-import type { Point } from '../../domain/plans/geometry';
+import type { Matrix, Point } from '../../domain/plans/geometry';
 import type { Box } from '../../domain/report/place-labels';
 import type { Words } from './styles';
 import type { Typesetter } from './typesetter';
@@ -23,7 +23,7 @@ function rgbOf(hex: string): pdf.RGB {
 }
 
 /** Draws on a page as a screen does, from the top left. `toPage` leads from there to the page's own space. */
-export function createPen(page: pdf.PDFPage, type: Typesetter, toPage: pdf.TransformationMatrix) {
+export function createPen(page: pdf.PDFPage, type: Typesetter, toPage: Matrix) {
   for (const font of type.fonts) page.node.setFontDictionary(pdf.PDFName.of(font.name), font.ref);
   page.pushOperators(pdf.concatTransformationMatrix(...toPage));
 

@@ -1,12 +1,11 @@
 import * as pdf from '@cantoo/pdf-lib';
 import { AppError } from '../../domain/errors';
 import type { Bytes } from '../../ports';
+import { copyMarkup } from './copy-markup';
 import { sheetSpaceOf, type Bounds, type SheetSpace } from './sheet-space';
 
-const name = pdf.PDFName.of;
-
 /** Scale and blending. The rest of a page, such as its scripts and metadata, stays behind. */
-const KEPT_ENTRIES = ['UserUnit', 'Group', 'VP'].map(name);
+const KEPT_ENTRIES = ['UserUnit', 'Group', 'VP'];
 
 export interface Layer {
   ref: pdf.PDFRef;
@@ -32,16 +31,6 @@ function drawingOf(page: pdf.PDFPage, BBox: Bounds): pdf.PDFStream {
   return form;
 }
 
-/** Stamps and markup are part of a plan. Links, and references to the old page, would drag other pages along. */
-function markupOf({ node, doc }: pdf.PDFPage): pdf.PDFObject[] {
-  return (node.Annots()?.asArray() ?? []).filter((entry) => {
-    const annotation = doc.context.lookup(entry);
-    if (!(annotation instanceof pdf.PDFDict)) return false;
-    for (const key of ['P', 'A', 'AA']) annotation.delete(name(key));
-    return annotation.lookup(name('Subtype')) !== name('Link');
-  });
-}
-
 /** Opens a plan, an owner-locked one too, so that its sheets can be added to `target` as the vectors they are. */
 export async function openPlan(bytes: Bytes, target: pdf.PDFDocument) {
   const source = await pdf.PDFDocument.load(bytes, {
@@ -49,19 +38,19 @@ export async function openPlan(bytes: Bytes, target: pdf.PDFDocument) {
     updateMetadata: false,
     parseSpeed: pdf.ParseSpeeds.Fastest,
   }).catch((cause: unknown) => Promise.reject(new AppError('planDamaged', { cause })));
-  const { copy } = pdf.PDFObjectCopier.for(source.context, target.context);
+  const copier = pdf.PDFObjectCopier.for(source.context, target.context);
   return {
-    layers: source.getOptionalContentGroups().map(({ ref, visible }): Layer => ({ ref: copy(ref), visible })),
+    layers: source.getOptionalContentGroups().map(({ ref, visible }): Layer => ({ ref: copier.copy(ref), visible })),
     addSheet(pageNumber: number): { page: pdf.PDFPage; space: SheetSpace } {
       const original = source.getPage(pageNumber - 1);
       const space = sheetSpaceOf(original);
       const page = target.addPage();
-      page.node.set(name('Rotate'), pdf.PDFNumber.of(original.getRotation().angle));
-      page.node.set(name('Annots'), target.context.obj(markupOf(original).map(copy)));
+      page.node.set(pdf.PDFName.Rotate, pdf.PDFNumber.of(original.getRotation().angle));
       for (const [key, value] of original.node.entries())
-        if (KEPT_ENTRIES.includes(key)) page.node.set(key, copy(value));
-      const drawing = target.context.register(copy(drawingOf(original, space.visible)));
+        if (KEPT_ENTRIES.includes(key.decodeText())) page.node.set(key, copier.copy(value));
+      const drawing = target.context.register(copier.copy(drawingOf(original, space.visible)));
       page.pushOperators(pdf.drawObject(page.node.newXObject('Plan', drawing)));
+      copyMarkup(original, page, copier);
       return { page, space };
     },
   };
@@ -72,5 +61,5 @@ export function listLayers({ catalog, context }: pdf.PDFDocument, layers: Layer[
   if (layers.length === 0) return;
   const OCGs = layers.map(({ ref }) => ref);
   const OFF = layers.flatMap(({ ref, visible }) => (visible ? [] : ref));
-  catalog.set(name('OCProperties'), context.obj({ OCGs, D: { Order: OCGs, OFF } }));
+  catalog.set(pdf.PDFName.of('OCProperties'), context.obj({ OCGs, D: { Order: OCGs, OFF } }));
 }

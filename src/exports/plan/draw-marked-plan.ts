@@ -12,7 +12,7 @@ import { partTitle } from '../pdf/part-title';
 import { listLayers, openPlan, type Layer } from './copy-sheets';
 import { drawLabels } from './draw-labels';
 import { drawLegend, legendItems } from './draw-legend';
-import { boundsWithStrip } from './sheet-space';
+import { transformedBounds } from './sheet-space';
 
 export interface PlanJob extends Edition, PartNumber {
   order: Order;
@@ -53,14 +53,16 @@ export async function drawMarkedPlan(tools: JobTools, job: PlanJob): Promise<Byt
       const { page, space } = original.addSheet(sheet.page);
       const scale = markScale(space);
       const [a, b, c, d, x, y] = space.toPage;
-      const pen = createPen(page, type, [a * scale, b * scale, c * scale, d * scale, x, y]);
+      const toPage = [a * scale, b * scale, c * scale, d * scale, x, y] as const;
+      const pen = createPen(page, type, toPage);
       const extent = { width: space.width / scale, height: space.height / scale };
       drawLabels(pen, extent, sheet.doors, order, wording);
 
       const hasRoute = sheet.doors.some(({ stop }) => stop);
       const items = legendItems(tallyOf(sheet.doors, order), order.thresholds, hasRoute, wording);
       const strip = drawLegend(pen, extent, items, titleFields(marked, sheet));
-      page.node.set(PDFName.MediaBox, pdf.context.obj(boundsWithStrip(space, strip * scale)));
+      const paper = transformedBounds(toPage, { x: 0, y: 0, width: extent.width, height: extent.height + strip });
+      page.node.set(PDFName.MediaBox, pdf.context.obj(paper));
       const { floorLabel, pages } = marked.plan;
       bookmarks.push({
         page,

@@ -1,6 +1,6 @@
-import type { PDFPage, TransformationMatrix } from '@cantoo/pdf-lib';
-import { transform } from '../../domain/plans/geometry';
-import type { Extent } from '../../domain/report/place-labels';
+import type { PDFPage } from '@cantoo/pdf-lib';
+import { transform, type Matrix } from '../../domain/plans/geometry';
+import type { Box, Extent } from '../../domain/report/place-labels';
 
 /** Left, bottom, right and top, in a page's own space. */
 export type Bounds = [number, number, number, number];
@@ -9,7 +9,7 @@ export type Bounds = [number, number, number, number];
 export interface SheetSpace extends Extent {
   visible: Bounds;
   /** From points from the displayed top left to the page's own space. */
-  toPage: TransformationMatrix;
+  toPage: Matrix;
 }
 
 /** Viewers show what the crop box and the media box have in common. */
@@ -40,8 +40,10 @@ export function sheetSpaceOf(page: PDFPage): SheetSpace {
   }
 }
 
-/** The sheet with a strip of paper added at its displayed lower edge. */
-export function boundsWithStrip({ width, height, toPage }: SheetSpace, stripPt: number): Bounds {
-  const [a, b] = [transform(toPage, { x: 0, y: 0 }), transform(toPage, { x: width, y: height + stripPt })];
-  return [Math.min(a.x, b.x), Math.min(a.y, b.y), Math.max(a.x, b.x), Math.max(a.y, b.y)];
+export function transformedBounds(matrix: Matrix, { x, y, width, height }: Box): Bounds {
+  const corners = [x, x + width].flatMap((across) =>
+    [y, y + height].map((up) => transform(matrix, { x: across, y: up })),
+  );
+  const [xs, ys] = [corners.map((corner) => corner.x), corners.map((corner) => corner.y)];
+  return [Math.min(...xs), Math.min(...ys), Math.max(...xs), Math.max(...ys)];
 }

@@ -7,7 +7,8 @@ const LARGEST_BYTES = 72_000;
 /** 800 pixels print at 230 dpi. Gravel and raw concrete compress badly, and take the later steps. */
 const STEPS = [
   { maxPx: 800, quality: 0.5 },
-  { maxPx: 640, quality: 0.4 },
+  { maxPx: 640, quality: 0.45 },
+  { maxPx: 480, quality: 0.4 },
 ];
 
 /** A photo as the report holds it. */

@@ -2,18 +2,17 @@ import { useState } from 'react';
 import { useWording } from '../../hooks/settings';
 import { Screen } from '../../ui/Screen';
 import { Tabs } from '../../ui/Tabs';
-import type { OrderScreenProps } from '../shell/routes';
+import { EXPORT_OUTPUTS, type OrderScreenProps } from '../shell/routes';
 import { DoorListExport } from './DoorListExport';
 import { PlanExport } from './PlanExport';
 import { ReportExport } from './ReportExport';
 import type { SharedOptions } from './SharedOptions';
 
-const OUTPUTS = ['doorList', 'plan', 'report'] as const;
 const VIEWS = { doorList: DoorListExport, plan: PlanExport, report: ReportExport };
 
-export function ExportScreen({ state }: OrderScreenProps<'Export'>) {
+export function ExportScreen({ state, route, navigation }: OrderScreenProps<'Export'>) {
   const { t, language } = useWording();
-  const [output, setOutput] = useState<(typeof OUTPUTS)[number]>('doorList');
+  const { output = 'doorList' } = route.params;
   const [options, setOptions] = useState<SharedOptions>({
     language,
     floors: null,
@@ -25,9 +24,9 @@ export function ExportScreen({ state }: OrderScreenProps<'Export'>) {
     <Screen title={t('exports.title')} subtitle={state.order.name}>
       <Tabs
         label={t('exports.outputs')}
-        options={OUTPUTS.map((value) => ({ value, label: t(`exports.output.${value}`) }))}
+        options={EXPORT_OUTPUTS.map((value) => ({ value, label: t(`exports.output.${value}`) }))}
         value={output}
-        onChange={setOutput}
+        onChange={(chosen) => navigation.setParams({ output: chosen })}
       />
       <View state={state} options={options} onChange={setOptions} />
     </Screen>

@@ -2,6 +2,7 @@ import type { OrderState } from '../../domain/order/state';
 import { siteReportParts, type ReportOptions, type ReportPart } from '../../domain/report/site-report';
 import { chosenLabels } from '../../domain/report/surveyed-door';
 import { stopIfCancelled, type Task } from '../../domain/task';
+import { partOf } from '../../handover/part-of-task';
 import type { Wording } from '../../i18n/wording';
 import type { Bytes, LocalFile } from '../../ports';
 import type { Edition } from '../pdf/document';
@@ -21,14 +22,11 @@ export async function exportSiteReport(
 ): Promise<{ files: LocalFile[]; missingPictures: number }> {
   let missingPictures = 0;
 
-  async function draw(part: ReportPart, edition: Edition, { signal, report }: Task): Promise<Bytes> {
-    const { pictures, missing } = await preparePictures(services, part, wording, {
-      signal,
-      report: ({ fraction, detail }) => report({ fraction: fraction * PICTURES_SHARE, detail }),
-    });
+  async function draw(part: ReportPart, edition: Edition, stage: Task): Promise<Bytes> {
+    const { pictures, missing } = await preparePictures(services, part, wording, partOf(stage, 0, PICTURES_SHARE));
     missingPictures += missing;
-    stopIfCancelled(task);
-    report({ fraction: PICTURES_SHARE });
+    stopIfCancelled(stage);
+    stage.report({ fraction: PICTURES_SHARE });
     return services.background.drawSiteReport({ ...part, ...edition, pictures });
   }
 

@@ -1,5 +1,5 @@
 import { Linking, PermissionsAndroid, Platform, type Permission } from 'react-native';
-import { BleManager } from 'react-native-ble-plx';
+import { BleManager, ScanMode } from 'react-native-ble-plx';
 import type { Meter } from '../../src/meter/meter';
 import { createMeterDriver } from '../meters/driver';
 import { createDeviceRadio } from './radio';
@@ -17,7 +17,7 @@ function neededPermissions(): Permission[] {
 export function createDeviceMeter(): Meter {
   const needed = neededPermissions();
   const radio = createDeviceRadio(
-    { BleManager },
+    { BleManager, ScanMode },
     {
       isGranted: async () => (await Promise.all(needed.map((name) => PermissionsAndroid.check(name)))).every(Boolean),
       ask: async () => needed.length > 0 && PermissionsAndroid.requestMultiple(needed),

@@ -1,5 +1,5 @@
 import { fromBase64, toBase64 } from '@exodus/bytes/base64.js';
-import type { BleManager, Device, State } from 'react-native-ble-plx';
+import type { BleManager, Device, ScanMode, State } from 'react-native-ble-plx';
 import { stopIfCancelled } from '../../src/domain/task';
 import { MeterError, type Barrier, type MeterProblem } from '../../src/meter/meter';
 import { onAbort, type Address, type Connection, type Radio } from '../meters/radio';
@@ -16,7 +16,12 @@ const BARRIERS: Partial<Record<`${State}`, Barrier>> = {
 /** By `BleErrorCode`. */
 const SCAN_PROBLEMS: Partial<Record<number, MeterProblem>> = { 101: 'denied', 102: 'off', 601: 'locationOff' };
 
-export interface Permission {
+interface Library {
+  BleManager: new () => BleManager;
+  ScanMode: typeof ScanMode;
+}
+
+interface Permission {
   isGranted: () => Promise<boolean>;
   ask: () => Promise<unknown>;
   openSettings: () => Promise<void>;
@@ -51,7 +56,7 @@ async function discover(device: Device, onDropped: () => void, signal: AbortSign
   };
 }
 
-export function createDeviceRadio(library: { BleManager: new () => BleManager }, permission: Permission): Radio {
+export function createDeviceRadio(library: Library, permission: Permission): Radio {
   // iOS asks for the permission as soon as there is a manager, so none is made before it is needed.
   let made: BleManager | undefined;
   const manager = () => (made ??= new library.BleManager());
@@ -68,7 +73,7 @@ export function createDeviceRadio(library: { BleManager: new () => BleManager },
       new Promise<null>((resolve, reject) => {
         // No filter: several meters do not advertise the service that they speak through.
         manager()
-          .startDeviceScan(null, {}, (error, device) => {
+          .startDeviceScan(null, { scanMode: library.ScanMode.LowLatency }, (error, device) => {
             if (error) reject(new MeterError(SCAN_PROBLEMS[error.errorCode] ?? 'searchFailed', { cause: error }));
             if (!device) return;
             onSeen({ id: device.id, name: device.localName ?? device.name ?? '', services: device.serviceUUIDs ?? [] });

@@ -1,7 +1,7 @@
 import { MeterError, type Meter, type MeterDevice } from '../../src/meter/meter';
 import { listen } from './listen';
 import type { Length } from './protocol';
-import { onAbort, type Advertisement, type Radio, type Sign } from './radio';
+import { within, type Advertisement, type Radio, type Sign } from './radio';
 import { METERS, PROTOCOLS } from './table';
 
 const WANTED = {
@@ -19,16 +19,17 @@ function supportedMeter(advertisement: Advertisement): MeterDevice | undefined {
   return entry && { id: advertisement.id, name: advertisement.name || `${entry.maker} ${entry.model}` };
 }
 
+type Taken = Length & { connection: AbortController };
+
+/** A meter that was switched off may count anew, so across connections only the same length is a repeat. */
+function repeats({ counter, distanceMm, connection }: Taken, last: Taken | undefined): boolean {
+  if (counter === undefined || counter !== last?.counter) return false;
+  return connection === last.connection || distanceMm === last.distanceMm;
+}
+
 /** Every meter in the table, over any radio. */
 export function createMeterDriver(radio: Radio): Meter {
-  const lastLengths = new Map<string, Length & { connection: AbortController }>();
-
-  /** A meter that was switched off may count anew, so across connections only the same length is a repeat. */
-  function isRepeat(deviceId: string, { counter, distanceMm }: Length, connection: AbortController): boolean {
-    const last = lastLengths.get(deviceId);
-    if (counter === undefined || counter !== last?.counter) return false;
-    return connection === last.connection || distanceMm === last.distanceMm;
-  }
+  const lastTaken = new Map<string, Taken>();
 
   async function requireBluetooth(): Promise<void> {
     const barrier = await radio.barrier();
@@ -56,8 +57,7 @@ export function createMeterDriver(radio: Radio): Meter {
 
     async connect(deviceId, { onReading, onRefused, onDropped }, signal) {
       await requireBluetooth();
-      const connection = new AbortController();
-      onAbort(signal, () => connection.abort());
+      const connection = within(signal);
       let isOpen = false;
 
       function drop(): void {
@@ -67,9 +67,12 @@ export function createMeterDriver(radio: Radio): Meter {
       }
 
       function onLength(length: Length): void {
-        if (isRepeat(deviceId, length, connection)) return;
-        lastLengths.set(deviceId, { ...length, connection });
-        onReading({ deviceId, distanceMm: length.distanceMm, edge: length.edge, ts: Date.now() });
+        const last = lastTaken.get(deviceId);
+        // After reconnecting, an IR40 takes up to 25 s to tell its edge again.
+        const taken = { ...length, edge: length.edge ?? last?.edge, connection };
+        if (repeats(taken, last)) return;
+        lastTaken.set(deviceId, taken);
+        onReading({ deviceId, distanceMm: taken.distanceMm, edge: taken.edge, ts: taken.ts });
       }
 
       try {

@@ -1,5 +1,5 @@
 import { wholeFrames } from './frames';
-import { viewOf, type Decoder, type Length } from './protocol';
+import { fromMetres, viewOf, type Decoder, type Length } from './protocol';
 
 // A frame is its payload's length in two bytes, then records of `02, tag, 14, value`, all big-endian.
 const HEADER_BYTES = 2;
@@ -41,7 +41,7 @@ export const decodeFnirsi: Decoder = (hear) => {
       if (distanceMm === undefined) return;
       // How a result in feet or inches is scaled is unknown.
       const isLength = values.get(TAGS.mode) === LENGTH_MODE && values.get(TAGS.unit) === METRES;
-      hear(isLength && distanceMm > 0 ? { distanceMm, edge } : 'refused');
+      hear(isLength ? fromMetres(distanceMm / 1000, { edge }) : 'refused');
     },
   );
 };

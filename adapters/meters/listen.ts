@@ -1,6 +1,6 @@
 import { MeterError } from '../../src/meter/meter';
 import type { Length, Protocol } from './protocol';
-import { onAbort, type Connection } from './radio';
+import { onAbort, within, type Connection } from './radio';
 import { PROTOCOLS } from './table';
 
 /** A GLM can miss a command that comes straight after the subscription. */
@@ -15,8 +15,9 @@ interface Listeners {
 /** Whether the time passed without the signal aborting. */
 const passes = (ms: number, signal: AbortSignal) =>
   new Promise<boolean>((resolve) => {
-    setTimeout(() => resolve(true), ms);
-    onAbort(signal, () => resolve(false));
+    const wait = within(signal);
+    setTimeout(() => wait.abort(), ms);
+    onAbort(wait.signal, () => resolve(!signal.aborted));
   });
 
 /** Makes a connected meter send its readings. What it offers decides the protocol, since names mislead. */
@@ -30,8 +31,7 @@ export async function listen(
   const [main, ...others] = protocol?.characteristics.flatMap((uuid) => offered(uuid) ?? []) ?? [];
   if (!protocol || !main) throw new MeterError('unsupported');
 
-  const silence = new AbortController();
-  onAbort(signal, () => silence.abort());
+  const silence = within(signal);
   const decode = protocol.decoder((heard) => {
     if (signal.aborted) return;
     silence.abort();

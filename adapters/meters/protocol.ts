@@ -1,6 +1,6 @@
 import type { Reading } from '../../src/meter/meter';
 
-export interface Length extends Pick<Reading, 'distanceMm' | 'edge'> {
+export interface Length extends Omit<Reading, 'deviceId'> {
   /** Some meters number their measurements, so that a repeated one can be told from a new one. */
   counter?: number;
 }
@@ -26,7 +26,7 @@ export const shortUuid = (short: string) => `0000${short}-0000-1000-8000-00805f9
 
 export const viewOf = (bytes: Uint8Array) => new DataView(bytes.buffer, bytes.byteOffset, bytes.byteLength);
 
-export function fromMetres(metres: number, more?: Omit<Length, 'distanceMm'>): Heard {
+export function fromMetres(metres: number, more?: Pick<Length, 'edge' | 'counter'>): Heard {
   const distanceMm = Math.round(metres * 1000);
-  return Number.isFinite(distanceMm) && distanceMm > 0 ? { distanceMm, ...more } : 'refused';
+  return Number.isFinite(distanceMm) && distanceMm > 0 ? { distanceMm, ts: Date.now(), ...more } : 'refused';
 }

@@ -38,3 +38,12 @@ export function onAbort(signal: AbortSignal, end: () => void): void {
   if (signal.aborted) end();
   else signal.addEventListener('abort', end);
 }
+
+/** A controller that aborts with the signal at the latest. */
+export function within(signal: AbortSignal): AbortController {
+  const controller = new AbortController();
+  const abort = () => controller.abort();
+  onAbort(signal, abort);
+  onAbort(controller.signal, () => signal.removeEventListener('abort', abort));
+  return controller;
+}

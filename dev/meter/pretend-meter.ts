@@ -19,14 +19,14 @@ export function createPretendMeter(real: Meter) {
   function change(changed: Partial<Conditions>): void {
     conditions = { ...conditions, ...changed };
     changes.emit();
+    if (changed.real) real.askPermission().catch(console.error);
     if (!problem() && !conditions.real) return;
     const events = listener();
     connection = null;
     events?.onDropped();
   }
 
-  const pretend: Meter = {
-    models: real.models,
+  const pretend: Omit<Meter, 'models'> = {
     barrier: () => Promise.resolve(barrier()),
     askPermission: () => Promise.resolve(),
     // The panel stands in for the system's settings too.
@@ -35,16 +35,26 @@ export function createPretendMeter(real: Meter) {
       if (!problem()) onFound(DEVICE);
       return new Promise((resolve) => signal.addEventListener('abort', () => resolve(null)));
     },
-    connect(deviceId, events, signal) {
-      const cause = deviceId === DEVICE.id ? problem() : 'unreachable';
+    connect(_deviceId, events, signal) {
+      const cause = conditions.real ? 'unreachable' : problem();
       if (cause) return Promise.reject(new MeterError(cause));
       connection = { events, signal };
       return Promise.resolve({ reportsEdge: !conditions.hidesEdge });
     },
   };
 
+  const inUse = () => (conditions.real ? real : pretend);
+  const meter: Meter = {
+    models: real.models,
+    barrier: () => inUse().barrier(),
+    askPermission: () => inUse().askPermission(),
+    openSettings: async () => inUse().openSettings?.(),
+    search: (...args) => inUse().search(...args),
+    connect: (deviceId, ...args) => (deviceId === DEVICE.id ? pretend : real).connect(deviceId, ...args),
+  };
+
   return {
-    meter: new Proxy(pretend, { get: (_, key: keyof Meter) => (conditions.real ? real : pretend)[key] }),
+    meter,
     conditions: () => conditions,
     subscribe: changes.on,
     change,

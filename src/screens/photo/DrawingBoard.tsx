@@ -2,17 +2,17 @@ import { useMutation } from '@tanstack/react-query';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { GestureDetector } from 'react-native-gesture-handler';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { editOrder } from '../../data/write-order';
 import type { Attachment, Mark, Photo } from '../../domain/attachments/attachment';
 import { changeAttachment } from '../../domain/attachments/edit';
+import { createTracer } from '../../domain/attachments/strokes';
 import { useServices } from '../../hooks/services';
 import { Column } from '../../ui/layout';
 import { Notice } from '../../ui/Notice';
 import { themedStyles } from '../../ui/theme';
 import { useShowFailure } from '../../ui/use-action';
 import { fitPhoto, MarkedPhoto, usePhotoFile } from '../attachments/MarkedPhoto';
-import { drawGesture } from './draw-gesture';
 
 export type Tool = Mark['tool'] | 'original';
 
@@ -44,7 +44,9 @@ export function DrawingBoard({ orderId, attachment, photo, tool }: Props) {
   });
   const gesture = useMemo(() => {
     const draws = tool !== 'original';
-    return drawGesture(draws ? tool : 'pen', { width, height }, { onSketch: setSketch, onMark: save }).enabled(draws);
+    const tracer = createTracer(draws ? tool : 'pen', { width, height }, { onSketch: setSketch, onMark: save });
+    const pan = Gesture.Pan().runOnJS(true).enabled(draws).minDistance(0).maxPointers(1);
+    return pan.onBegin(tracer.move).onUpdate(tracer.move).onFinalize(tracer.lift);
   }, [tool, width, height, save]);
   const marks = tool === 'original' ? [] : (attachment.marks ?? []).concat(sketch ?? []);
 

@@ -2,7 +2,7 @@
 import { expect } from '@playwright/test';
 import { button } from './orders';
 
-export const standIn = (page) => page.getByRole('region', { name: 'Stand-in meter', includeHidden: true });
+export const standIn = (page) => page.getByRole('region', { name: 'Stand-in meter' });
 
 export const openTab = (page, name) => page.getByRole('tab', { name }).click();
 
@@ -11,7 +11,7 @@ const press = (control) => control.dispatchEvent('click');
 
 async function inUnfoldedPanel(page, role, name) {
   const panel = standIn(page);
-  if (await button(panel, 'Unfold').isVisible()) await press(button(panel, 'Unfold'));
+  await press(button(panel, 'Unfold'));
   await press(panel.getByRole(role, { name }));
   await press(button(panel, 'Fold'));
 }

@@ -5,6 +5,7 @@ import { listScoreOf } from '../domain/door-list/header';
 import { SEPARATORS, type Separator } from '../domain/door-list/list';
 import { collectRows, HEAD_ROWS, MAX_LIST_COLUMNS, rowOf, type Row } from '../domain/door-list/table';
 import type { Bytes } from '../ports';
+import { unguarded } from './formula-guard';
 
 /** The text is null if the bytes are not in that encoding. A byte-order mark overrules the choice. */
 export function decode(bytes: Bytes, chosen: string): { text: string | null; hasByteOrderMark: boolean } {
@@ -19,13 +20,11 @@ export function decode(bytes: Bytes, chosen: string): { text: string | null; has
   }
 }
 
-/** Programs write `="007"` to keep Excel from making a number of it. */
-const unwrapped = (cell: string) => (cell.startsWith('="') && cell.endsWith('"') ? cell.slice(2, -1) : cell);
-
 function* rowsIn(text: string, delimiter: Separator): Generator<Row> {
   let row = 0;
-  for (const cells of streamCsvRows(text, { delimiter, unescapeFormulae: true }))
-    yield rowOf(++row, (cells as string[]).map(unwrapped));
+  // A quoted cell is one only if its mark follows the separator at once, and people type a space there.
+  const closedUp = text.replace(new RegExp(`[${delimiter}] +(?="[^"])`, 'g'), delimiter);
+  for (const cells of streamCsvRows(closedUp, { delimiter })) yield rowOf(++row, (cells as string[]).map(unguarded));
 }
 
 export function readText(text: string, separator: Separator): Row[] {

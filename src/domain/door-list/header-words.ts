@@ -7,7 +7,7 @@ import type { Unit } from '../sizes/millimetres';
 const MEANINGS = {
   // What exporting programs and forms put around the words that count.
   filler:
-    /\b(?:in|of|and|und|der|x|[mc]?m|(?:milli|[cz]enti)?met(?:er|re)s?|inch(?:es)?|zoll|feet|ft|length|other|text|string|double|zeichenfolge|instance|identity|data|ifc|qto|pset|base|quantities|common|home|building|related|neue?|new)\b|overall|gesamt|ursprungs|\bsoll/,
+    /\b(?:in|of|and|und|der|x|[mc]?m|(?:milli|[cz]enti)?met(?:er|re)s?|inch(?:es)?|zoll|feet|ft|length|other|text|string|double|zeichenfolge|instance|identity|data|ifc|qto|pset|base|quantities|common|home|building|related|neue?|new|general|allgemeine?|angaben|daten|ab|okff|okffb|ffl)\b|overall|gesamt|ursprungs|\bsoll/,
   // Parts and facts that have a number, a type or a size which is not the door's.
   part: /\b(?:alte?|old|previous|head|trim|stile|rail|count|qty|fire|lock|host)\b|sill|glass?|glazing|vision|louv|transom|side ?li|fanlight|hardware|handle|hinge|closer|finish|threshold|undercut|quantity|bruestung|brustung|sturz|schwelle|oberlicht|seitenteil|ausschnitt|drue?cker|griff|\bband|schloss|zylinder|schliess|beschlag|garnitur|anzahl|belag|fenster|window/,
   buildUp: /(?:fuss)?bodenaufbau|\bfb ?aufbau|\baufbau(?=hoe?he)|build ?up|\bfba\b/,
@@ -34,10 +34,12 @@ const MEANINGS = {
   name: /name|bezeichnung/,
   door: /\b(?:innen|aussen)?tue?r(?:en|e\b)?|door(?: ?set|s)?/,
   element: /element|bauteil/,
-  mark: /kennzeich(?:en|nung)|kennung|(?:\b|(?<=door))(?:mark|tag|ref)\b/,
+  mark: /kennzeich(?:en|nung)|kennung|(?:\b|(?<=door))mark\b/,
+  tag: /(?:\b|(?<=door))(?:tag|ref)\b/,
   id: /(?:\b|(?<=door|element|tue?r))id\b|(?<=(?:door|tue?r) ?)(?:code|reference)/,
   number: /nummer|number|nr\b|(?:\b|(?<=door))(?:no|num)\b|#/,
-  position: /\b(?:pos(?:itions?)?|item|lfd)(?=\b|n)/,
+  position: /\b(?:pos(?:itions?)?|item)(?=\b|n[ru])/,
+  running: /\b(?:lfd|laufende)/,
   unknown: /[a-z]/,
 };
 
@@ -84,4 +86,9 @@ const UNIT_WORDS: [Unit, RegExp][] = [
 export function unitIn(header: string): Unit | undefined {
   const words = plainWords(header);
   return UNIT_WORDS.find(([, pattern]) => pattern.test(words))?.[0];
+}
+
+/** A cell of a unit row, such as "[mm]" or "in m". */
+export function isUnit(cell: string): boolean {
+  return unitIn(cell) !== undefined && meaningOf(cell) === '' && !/\d/.test(cell);
 }

@@ -1,9 +1,11 @@
 import { readFigure, readSize } from '../sizes/read';
 import { best } from './best';
-import { meaningOf, unitIn } from './header-words';
+import { isUnit, meaningOf } from './header-words';
 import type { ListField } from './list';
 import { fieldsNamedBy } from './mapping';
-import { dimensionIn } from './size-columns';
+import { isBlank } from './read-cell';
+import { sizeKindOf } from './size-columns';
+import { headersOf } from './stacked-header';
 import { HEAD_ROWS, type Row } from './table';
 
 const REQUIRED: ListField[] = ['number', 'widthMm', 'heightMm'];
@@ -25,12 +27,15 @@ function scoreOf(cells: string[]): number {
 /** It has header words and no others, unlike "Türliste Haus B" or the "Geschoss:" of a title block. */
 function isLabel(cell: string): boolean {
   const meaning = meaningOf(cell);
-  return meaning !== '' && !meaning.includes('unknown') && !/:$|\d/.test(cell);
+  return meaning !== '' && !meaning.includes('unknown') && !cell.endsWith(':');
 }
 
-/** A row with a cell such as "Breite" or "B x H". A lone "B" can be a door's type. */
+/** It names a width and a height. A lone "B" can be a door's type. */
 export function namesSizes({ cells }: Row): boolean {
-  const meanings = cells.filter(isLabel).map(meaningOf).join(' ');
+  const meanings = cells
+    .filter((cell) => !/\d/.test(cell) && isLabel(cell))
+    .map(meaningOf)
+    .join(' ');
   return meanings.includes('width') && meanings.includes('height');
 }
 
@@ -41,16 +46,16 @@ function isTierAbove(row: Row, tiers: Row[]): boolean {
   const labels = row.cells.filter(Boolean);
   if (holdsSizes(row) || labels.some((label) => label.endsWith(':'))) return false;
   if (row.cells.length === 1) return labels.some(isLabel) && fillsGap(row, tiers);
-  const isGroup = (label: string) => isLabel(label) || dimensionIn(meaningOf(label)) === 'both';
-  return labels.some(isGroup) || (labels.length > 1 && fillsGap(row, tiers));
+  if (labels.some((label) => isLabel(label) && sizeKindOf(meaningOf(label)) !== 'unspecified')) return true;
+  const mayGroup = labels.some(isLabel) || (labels.length > 1 && fillsGap(row, tiers));
+  return mayGroup && scoreOf(headersOf([row, ...tiers])) >= scoreOf(headersOf(tiers));
 }
 
 function isTierBelow(row: Row, tiers: Row[]): boolean {
   const labels = row.cells.filter(Boolean);
   if (namesSizes(row)) return !holdsSizes(row);
   if (labels.some((label) => readFigure(label) ?? readSize(label))) return false;
-  const isUnit = (label: string) => unitIn(label) && meaningOf(label) === '' && !/\d/.test(label);
-  if (labels.some(isUnit)) return true;
+  if (labels.some(isUnit) || labels.every(isBlank)) return true;
   const numberColumn = headersOf(tiers).findIndex((header) => fieldsNamedBy(header).includes('number'));
   const underNumber = row.cells[numberColumn];
   return underNumber ? /^(?:nr|no|number|nummer)\.?$/i.test(underNumber) : labels.length > 1 && fillsGap(row, tiers);
@@ -70,38 +75,20 @@ export function headerAround(rows: Row[], index: number): Row[] {
   return tiers;
 }
 
+/** Plain labels count twice. A title such as "Alle Maße in mm" names sizes too, but stands alone. */
+function wordScoreOf(row: Row): number {
+  if (row.cells.filter(Boolean).length < 2 || (holdsSizes(row) && !namesSizes(row))) return 0;
+  return scoreOf(row.cells) + scoreOf(row.cells.filter(isLabel));
+}
+
 /** The header's rows. Where no word is known, it is the fullest row above the first sizes. */
 export function findHeader(rows: Row[]): Row[] {
   const head = rows.slice(0, HEAD_ROWS);
-  const named = best(head, (row) => (holdsSizes(row) && !isWordy(row) ? 0 : wordScoreOf(row)));
-  if (named && wordScoreOf(named) >= REQUIRED_WEIGHT && (!holdsSizes(named) || isWordy(named)))
-    return headerAround(rows, rows.indexOf(named));
+  const named = best(head, wordScoreOf);
+  if (named && wordScoreOf(named) >= REQUIRED_WEIGHT) return headerAround(rows, rows.indexOf(named));
   const aboveSizes = head.slice(0, Math.max(0, head.findIndex(holdsSizes)));
   const fullest = best(aboveSizes, ({ cells }) => cells.filter(Boolean).length);
   return fullest ? headerAround(rows, rows.indexOf(fullest)) : [];
-}
-
-/** A header can number some of its columns. */
-const isWordy = (row: Row) => namesSizes(row) && scoreOf(row.cells.filter(isLabel)) >= 3 * REQUIRED_WEIGHT;
-
-/** A title such as "Alle Maße in mm" names sizes too, but stands alone. */
-function wordScoreOf({ cells }: Row): number {
-  return cells.filter(Boolean).length < 2 ? 0 : scoreOf(cells) + scoreOf(cells.filter(isLabel));
-}
-
-/** One text for each column. A group's label stands in its first column only, and holds for those that follow. */
-export function headersOf(tiers: Row[], width = Math.max(0, ...tiers.map(({ cells }) => cells.length))): string[] {
-  let groups: string[] = [];
-  return Array.from({ length: width }, (_, column) => {
-    const own = tiers.map(({ cells }) => cells[column] ?? '');
-    const isSize = /width|height|size/.test(meaningOf(own.join(' ')));
-    const inherited = groups
-      .slice(0, Math.max(0, own.findIndex(Boolean)))
-      .map((group) => (isSize || !dimensionIn(meaningOf(group)) ? group : ''));
-    const labels = [...inherited, ...own.slice(inherited.length)];
-    groups = labels.slice(0, Math.max(0, labels.map(Boolean).lastIndexOf(true)));
-    return [...new Set(labels.filter(Boolean))].join(' ').replace(/\s+/g, ' ');
-  });
 }
 
 /** How much of a door list the rows' header names. */

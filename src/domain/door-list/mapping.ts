@@ -3,7 +3,6 @@ import { meaningOf } from './header-words';
 import { LIST_FIELDS, type ListField, type Mapping } from './list';
 import { readHanding } from './read-cell';
 import { dimensionIn, proposeSizeColumns, type Candidate } from './size-columns';
-import { filledCells, type Row } from './table';
 
 interface Rule {
   field: ListField;
@@ -17,14 +16,16 @@ const RULES: Rule[] = [
   {
     field: 'number',
     meanings: [
-      /^door (?:opening |element )?(?:number|mark)(?: number| mark| id| door)*$|^number door$/,
+      /^door (?:opening |element )?(?:number|mark|tag)(?: number| mark| id| door)*$/,
       /^mark(?: number)?$/,
       /^door id(?: number)?$/,
-      /^(?:element|opening) (?:number|mark)$/,
-      /^(?:unknown |position |element )*door (?:number|mark|id)(?: unknown| position| name)*$/,
+      /^(?:element|opening) (?:number|mark|tag)$/,
+      /^(?:unknown |position |element |room |floor )*door (?:number|mark|id)(?: unknown| position| name)*$/,
       /^door(?: position(?: number)?)?$/,
+      /^tag(?: number| id)?$/,
       /^(?:element |opening )?id(?: number)?$/,
       /^(?:element )?position(?: number)?$|^number$/,
+      /^running(?: number)?$/,
     ],
   },
   {
@@ -68,12 +69,15 @@ export function fieldsNamedBy(cell: string): ListField[] {
   return dimension ? [`${dimension}Mm`] : [];
 }
 
-export function proposeMapping(headers: string[], sample: Row[]): Mapping {
-  const candidates = headers.map((header, index): Candidate => ({
-    index,
-    meaning: meaningOf(header),
-    cells: filledCells(sample, index),
-  }));
+/** 1, 2, 3 … counts the rows. It is the door number only if no column with as good a header is. */
+const countsRows = ({ cells }: Candidate) =>
+  cells.length > 1 && cells.slice(0, 3).every((cell, index) => cell === String(index + 1));
+
+/** `samples` holds some cells of each column. */
+export function proposeMapping(headers: string[], samples: string[][]): Mapping {
+  const candidates = headers
+    .map((header, index): Candidate => ({ index, meaning: meaningOf(header), cells: samples[index] ?? [] }))
+    .sort((a, b) => Number(countsRows(a)) - Number(countsRows(b)));
   const mapping: Mapping = proposeSizeColumns(candidates);
   for (const { field, meanings, suits } of RULES) {
     const free = candidates.filter(({ index }) => !Object.values(mapping).includes(index));

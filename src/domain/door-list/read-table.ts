@@ -3,15 +3,15 @@ import { normaliseNumber } from '../doors/number';
 import { AppError } from '../errors';
 import { doubtsAbout, mappingProblem, rowsProblem, type Doubt, type Problem } from './checks';
 import { columnsFor } from './columns';
-import { findHeader, headerAround, headersOf, isDoorList } from './header';
+import { findHeader, headerAround, isDoorList } from './header';
 import { meaningOf, unitIn } from './header-words';
 import { LENGTH_FIELDS, mappingSchema, unitsSchema, type Layout, type Mapping, type Units } from './list';
 import { proposeMapping } from './mapping';
 import { withoutResults, type ExportWords } from './own-export';
 import { readRows, type RowOutcome } from './rows';
 import { sizeKindOf } from './size-columns';
+import { headersOf } from './stacked-header';
 import {
-  filledCells,
   HEAD_ROWS,
   MAX_LIST_ROWS,
   sampleOf,
@@ -72,8 +72,8 @@ function unitsInHeaders(headers: string[], mapping: Mapping): Units {
   return Object.fromEntries(LENGTH_FIELDS.map((field) => [field, unitIn(headers[mapping[field] ?? -1] ?? '')]));
 }
 
-function examplesOf(sample: Row[], column: number): string[] {
-  return [...new Set(filledCells(sample, column))].slice(0, 3).map((cell) => cell.slice(0, SHOWN_CHARACTERS));
+function examplesOf(sample: string[]): string[] {
+  return [...new Set(sample)].slice(0, 3).map((cell) => cell.slice(0, SHOWN_CHARACTERS));
 }
 
 export function readTable(table: Table, choices: TableChoices, context: TableContext): TableReading {
@@ -88,10 +88,10 @@ export function readTable(table: Table, choices: TableChoices, context: TableCon
   const signature = normaliseNumber(headersOf(header).join('|'));
   const remembered = context.remembered.find((earlier) => signature && earlier.signature === signature);
 
-  const sample = sampleOf(body);
-  const mapping = choices.mapping ?? remembered?.mapping ?? proposeMapping(headers, sample);
+  const samples = headers.map((_, column) => sampleOf(body, column));
+  const mapping = choices.mapping ?? remembered?.mapping ?? proposeMapping(headers, samples);
   const stated = { ...unitsInHeaders(headers, mapping), ...remembered?.units };
-  const units = proposeUnits(mapping, sample, stated, choices.units ?? {});
+  const units = proposeUnits(mapping, samples, stated, choices.units ?? {});
   const columns = columnsFor(headers, mapping, units);
   const sizeKind = sizeKindOf(
     [mapping.widthMm, mapping.heightMm].map((at = -1) => meaningOf(headers[at] ?? '')).join(' '),
@@ -109,7 +109,7 @@ export function readTable(table: Table, choices: TableChoices, context: TableCon
     headerRow: choices.headerRow ?? header[0]?.row ?? 0,
     signature,
     layout: { columns, separator: context.separator, sizeKind },
-    examples: headers.map((_, column) => examplesOf(sample, column)),
+    examples: samples.map(examplesOf),
     mapping,
     units,
     remarks: (['remembered', 'transposed', 'ownExport'] as const).filter((remark) => remarks[remark]),

@@ -1,4 +1,4 @@
-import { readFigure, readFigurePair } from '../sizes/read';
+import { readFigure, readFigurePair, SMALLEST_DOOR_MM, toMillimetres } from '../sizes/read';
 import { best } from './best';
 import { SIZE_KINDS, type SizeKind } from './list';
 
@@ -41,13 +41,22 @@ interface SizeColumn {
   sizeCount: number;
 }
 
+/** Each width is tried with each height. */
+const MOST_COMPARED = 50;
+
 type Pair = [width: SizeColumn, height: SizeColumn];
 
+/** A bare figure may be in any unit, but 0 and 2" are no door's width. */
+function mayBeDoorLength(cell: string): boolean {
+  const figure = readFigure(cell);
+  return figure !== null && toMillimetres(figure, 'm') >= SMALLEST_DOOR_MM;
+}
+
 function columnsOf(candidates: Candidate[], dimension: ReturnType<typeof dimensionIn>): SizeColumn[] {
-  const holdsSize = dimension === 'both' ? readFigurePair : (cell: string) => readFigure(cell)?.value;
+  const holdsSize = dimension === 'both' ? readFigurePair : mayBeDoorLength;
   return candidates
     .filter(({ meaning }) => dimensionIn(meaning) === dimension)
-    .slice(0, 50)
+    .slice(0, MOST_COMPARED)
     .map(({ index, meaning, cells }) => ({
       index,
       kind: sizeKindOf(meaning),

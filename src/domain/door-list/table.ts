@@ -51,14 +51,13 @@ export function widthOf(rows: Row[]): number {
   return rows.reduce((width, { cells }) => Math.max(width, cells.length), 0);
 }
 
-export function filledCells(rows: Pick<Row, 'cells'>[], column: number): string[] {
-  return rows.map(({ cells }) => cells[column] ?? '').filter(Boolean);
-}
+const SAMPLE_CELLS = 499;
 
-/** Enough rows from all over a list to judge its columns by. */
-export function sampleOf(rows: Row[]): Row[] {
-  const step = Math.max(1, rows.length / 499);
-  return rows.filter((_, index) => index % step < 1);
+/** Enough of a column's filled cells, from all over the list, to judge the column by. */
+export function sampleOf(rows: Row[], column: number): string[] {
+  const filled = rows.map(({ cells }) => cells[column] ?? '').filter(Boolean);
+  const step = Math.max(1, filled.length / SAMPLE_CELLS);
+  return filled.filter((_, index) => index % step < 1);
 }
 
 /** For schedules that give each door a column, as ArchiCAD's do. */

@@ -3,7 +3,6 @@ import { readFigure, readFigurePair, sizeFromFigures, toMillimetres } from '../s
 import { best } from './best';
 import type { LengthField, ListUnit, Mapping, Units } from './list';
 import { sharesSizeCell } from './mapping';
-import { filledCells, type Row } from './table';
 
 /** What most of a list's doors measure. The ranges are narrow enough to tell one unit from the next. */
 const USUAL_MM: Record<LengthField, [number, number]> = {
@@ -16,7 +15,7 @@ const USUAL_MM: Record<LengthField, [number, number]> = {
 const METRIC = ['mm', 'cm', 'm'] as const;
 
 /** The share of a column's figures that are usual in a unit. */
-type Fit<In = Unit> = (unit: In) => number;
+type Fit<In> = (unit: In) => number;
 
 function usualShare(field: LengthField, valuesMm: number[]): number {
   const [leastMm, mostMm] = USUAL_MM[field];
@@ -45,22 +44,22 @@ function sharedCellUnit(cells: string[], stated: ListUnit | undefined): ListUnit
   return decide(fit, stated, ['bySize']);
 }
 
-/** Each mapped length's unit. One that is missing has to be asked for. */
-export function proposeUnits(mapping: Mapping, sample: Row[], stated: Units, chosen: Units): Units {
-  const cellsOf = (field: LengthField) => filledCells(sample, mapping[field] ?? -1);
+const single = (unit: ListUnit | undefined) => (unit === 'bySize' ? undefined : unit);
 
-  function unitOf(field: LengthField, neighbour: ListUnit | undefined): ListUnit | undefined {
-    const figures = cellsOf(field).flatMap((cell) => readFigure(cell) ?? []);
-    const bare = figures.filter(({ unit, value }) => !unit && value > 0);
-    const fit: Fit = (unit) =>
-      usualShare(
-        field,
-        bare.map((figure) => toMillimetres(figure, unit)),
-      );
-    const single = (unit: ListUnit | undefined) => (unit === 'bySize' ? undefined : unit);
-    const likely = [figures.find(({ unit }) => unit)?.unit, single(neighbour), ...METRIC].flatMap((unit) => unit ?? []);
-    return single(chosen[field]) ?? decide(fit, single(stated[field]), likely);
-  }
+/** Between units that fit alike, one that a cell names comes first, then the neighbouring column's. */
+function columnUnit(field: LengthField, cells: string[], stated?: Unit, neighbour?: Unit): Unit | undefined {
+  const figures = cells.flatMap((cell) => readFigure(cell) ?? []);
+  const bare = figures.filter(({ unit, value }) => !unit && value > 0);
+  const inUnit = (unit: Unit) => bare.map((figure) => toMillimetres(figure, unit));
+  const likely = [figures.find(({ unit }) => unit)?.unit, neighbour, ...METRIC].flatMap((unit) => unit ?? []);
+  return decide((unit) => usualShare(field, inUnit(unit)), stated, likely);
+}
+
+/** Each length's unit, from what is `chosen` now or `stated` by a header. One that is missing has to be asked for. */
+export function proposeUnits(mapping: Mapping, samples: string[][], stated: Units, chosen: Units): Units {
+  const cellsOf = (field: LengthField) => samples[mapping[field] ?? -1] ?? [];
+  const unitOf = (field: LengthField, neighbour?: ListUnit) =>
+    single(chosen[field]) ?? columnUnit(field, cellsOf(field), single(stated[field]), single(neighbour));
 
   function sizeUnits(): [width?: ListUnit, height?: ListUnit] {
     if (sharesSizeCell(mapping)) {
@@ -68,11 +67,11 @@ export function proposeUnits(mapping: Mapping, sample: Row[], stated: Units, cho
       return [unit, unit];
     }
     // The height leads: 72 would be a door's width in centimetres too, but 84 is no door's height.
-    const height = unitOf('heightMm', unitOf('widthMm', undefined));
+    const height = unitOf('heightMm', unitOf('widthMm'));
     return [(height ?? chosen.widthMm ?? stated.widthMm) && unitOf('widthMm', height), height];
   }
 
   const [widthMm, heightMm] = sizeUnits();
-  const minor = (field: LengthField) => unitOf(field, heightMm) ?? (stated[field] ? undefined : 'mm');
+  const minor = (field: LengthField) => unitOf(field, heightMm) ?? stated[field] ?? single(heightMm) ?? 'mm';
   return { widthMm, heightMm, wallMm: minor('wallMm'), buildUpMm: minor('buildUpMm') };
 }

@@ -15,11 +15,15 @@ test.each([
   ['2’ - 10 19/32” x 6’8”', 879, 2032],
   ['1981 x 762', 762, 1981],
   ['2510 x 2135', 2510, 2135],
+  ['1981 x 762 x 44', 762, 1981],
+  ['PR 3’–0” x 7’ – 0” x 1¾”', 1829, 2134],
+  ['35 3/4 x 83 1/4', 908, 2115],
+  ['8.85E+02 x 2010.', 885, 2010],
 ])('%s is %i by %i', (text, widthMm, heightMm) => {
   expect(readSize(text)).toEqual({ widthMm, heightMm });
 });
 
-test.each(['T30', 'EI2 30-C', 'BRH 90', '1:50', '17/29', '3/4"', '1/2/2027', 'nach Aufmaß', ''])(
+test.each(['T30', 'EI2 30-C', 'BRH 90', '1:50', '17/29', '3/4"', '1/2/2027', '2 x 900 x 2100', 'nach Aufmaß', ''])(
   '%s is no size',
   (text) => {
     expect(readSize(text)).toBeNull();
@@ -39,6 +43,21 @@ test('every length reads back from how it is shown', () => {
     fc.property(fc.integer({ min: 1, max: 10_000 }), notations, (valueMm, notation) => {
       const readMm = toMillimetres(readFigure(formatLength(valueMm, notation)), 'mm');
       expect(Math.abs(readMm - valueMm)).toBeLessThanOrEqual(notation.unit === 'feetInches' ? 1 : 0);
+    }),
+    { seed: 1, numRuns: 2000 },
+  );
+});
+
+test('a pair reads the same in any mix of millimetres, centimetres and metres', () => {
+  const spelling = fc.record({ perUnit: fc.constantFrom(1, 10, 1000), mark: fc.constantFrom('.', ',') });
+  const spell = (valueMm, { perUnit, mark }) => String(valueMm / perUnit).replace('.', mark);
+  const sizes = fc.record({
+    widthMm: fc.integer({ min: 400, max: 3999 }),
+    heightMm: fc.integer({ min: 1500, max: 3999 }),
+  });
+  fc.assert(
+    fc.property(sizes, spelling, spelling, fc.constantFrom('/', ' / ', 'x', ' × '), (size, first, second, joint) => {
+      expect(readSize(spell(size.widthMm, first) + joint + spell(size.heightMm, second))).toEqual(size);
     }),
     { seed: 1, numRuns: 2000 },
   );

@@ -24,6 +24,8 @@ function tidy(text: string): string {
     .toLowerCase()
     .replace(/[’‘′´`]/g, "'")
     .replace(/[”“″]|''/g, '"')
+    .replace(/[‐-—]/g, '-')
+    .replace(/^\s*(?:pr|pair)\b\.?/, '(2)')
     .replace(/[½¼¾⅛⅜⅝⅞]/g, (fraction) => ` ${FRACTIONS[fraction] ?? ''}`)
     .replace(/(\d) ?(?:feet|ft)\b\.?/g, "$1'")
     .replace(/(\d) ?(?:inches|inch|in)\b\.?/g, '$1"')
@@ -35,12 +37,13 @@ const LEAVES = /^(?:([2-4]) ?\((.+)\)|\(([2-4])\) ?(.+))$/;
 const FEET_AND_INCHES =
   /^(?:(\d+(?:\.\d+)?) ?'[ -]*)?(?:(\d{1,3}(?:\.\d+)?)(?![\d/]))?[ -]*(?:(\d+)\/([1-9]\d*))? ?"?$/;
 const THOUSANDS_AND_DECIMALS = /^(\d{1,2})(?:[ '](\d{3})(?:[.,](\d+))?|\.(\d{3}),(\d+)|,(\d{3})\.(\d+))$/;
-const PLAIN = /^(\d*)(?:[.,](\d+))?(⁵)?$/;
+const PLAIN = /^(\d*)(?:[.,](\d*))?(⁵)?$/;
+const EXPONENT = /^\d(?:[.,]\d+)?e[+-]\d{1,2}$/;
 
 function readImperial(text: string): Figure | null {
   const [, count, leaf, countFirst, leafLast] = LEAVES.exec(text) ?? [];
   const one = leaf ?? leafLast ?? text;
-  const parts = /\d ?['"]/.test(one) ? FEET_AND_INCHES.exec(one) : null;
+  const parts = /\d ?['"]|^\d+[ -]\d+\/(?:2|4|8|16|32|64)$/.test(one) ? FEET_AND_INCHES.exec(one) : null;
   if (!parts) return null;
   const [, feet = 0, inches = 0, numerator = 0, denominator = 1] = parts;
   const value = Number(feet) * 12 + Number(inches) + Number(numerator) / Number(denominator);
@@ -50,6 +53,8 @@ function readImperial(text: string): Figure | null {
 function readMetric(text: string): Figure | null {
   const unit = /(?:mm|cm|m)$/.exec(text)?.[0] as Unit | undefined;
   const digits = text.slice(0, text.length - (unit?.length ?? 0)).trim();
+
+  if (EXPONENT.test(digits)) return { value: Number(digits.replace(',', '.')), unit };
 
   const marked = THOUSANDS_AND_DECIMALS.exec(digits)?.slice(1).filter(Boolean);
   if (marked) return { value: Number(`${marked.slice(0, 2).join('')}.${marked[2] ?? 0}`), unit };
@@ -91,9 +96,13 @@ export function likelyUnit({ value }: Figure): Unit {
 /** The two figures of `885 x 2010` or `88,5/201`, as written. A unit after the second counts for both. */
 export function readFigurePair(text: string): [Figure, Figure] | null {
   if (text.length > LONGEST_TEXT) return null;
-  const parts = text.split(/[x×*]/i.test(text) ? /[x×*]/i : '/');
-  const [first, second] = parts.length === 2 && !readFigure(text) ? parts.map(readFigure) : [];
-  if (!first || !second) return null;
+  const isProduct = /[x×*]/i.test(text);
+  const parts = text.split(isProduct ? /[x×*]/i : '/');
+  if (parts.length < 2 || parts.length > (isProduct ? 3 : 2) || readFigure(text)) return null;
+  const [first, second, third] = parts.map(readFigure);
+  if (!first || !second || third === null) return null;
+  // `1981 x 762 x 44` ends with the leaf's thickness; `2 x 900 x 2100` starts with a count.
+  if (third && third.value >= Math.min(first.value, second.value)) return null;
   // In `88⁵/2,01 m` the first figure is still in centimetres.
   const sharesUnit =
     second.unit === 'in' || likelyUnit(first) === likelyUnit(second) || (second.unit === 'mm' && first.value >= 10);

@@ -9,7 +9,7 @@ import { giveWay, pack, ROWS_PER_PARCEL } from '../../lists/parcels';
 import type { LocalFile } from '../../ports';
 import type { Services } from '../../services';
 import { exportFileName, writeToOutbox } from '../outbox';
-import { makerColumns } from './maker-columns';
+import { makerColumns, ownHeader } from './maker-columns';
 import { resultColumns } from './result-columns';
 import type { Sheet } from './sheet';
 
@@ -42,7 +42,11 @@ export async function exportDoorList(
   const sheet: Sheet = {
     name: wording.t('listExport.name'),
     columns: [
-      ...maker.columns.map(({ header, field }) => ({ header, isText: Boolean(field) && !isLengthField(field) })),
+      ...maker.columns.map(({ header, field, unit }) => ({
+        header: header || ownHeader({ field, unit }, wording),
+        unit,
+        isText: Boolean(field) && !isLengthField(field),
+      })),
       ...results.headers.map((header) => ({ header, isText: true })),
     ],
     decimalMark: maker.decimalMark,

@@ -1,5 +1,6 @@
 import { cellsUnder } from '../../domain/door-list/apply-import';
 import { missingFrom } from '../../domain/door-list/columns';
+import { unitIn } from '../../domain/door-list/header-words';
 import { isLengthField, LIST_FIELDS, newestFirst, type ListColumn, type ListField } from '../../domain/door-list/list';
 import { isUnknown } from '../../domain/door-list/plan-import';
 import { readCell } from '../../domain/door-list/read-cell';
@@ -12,13 +13,21 @@ import { tinted, type SheetCell } from './sheet';
 /** Enough doors to learn from how the maker writes a column. */
 const MODEL_DOORS = 200;
 
-function fieldsOf({ field }: ListColumn): NominalField[] {
+function fieldsOf({ field }: Pick<ListColumn, 'field'>): NominalField[] {
   if (field === 'size') return ['widthMm', 'heightMm'];
   return field && field !== 'number' ? [field] : [];
 }
 
+/** For a column that the export adds, or that came without a header. */
+export function ownHeader({ field, unit }: Omit<ListColumn, 'header'>, { t }: Wording): string {
+  if (!field) return '';
+  if (field === 'number') return t('door.number');
+  const names = fieldsOf({ field }).map((one) => t(`door.field.${one}`));
+  return names.join(' × ') + (unit ? ` (${unit})` : '');
+}
+
 /** The newest list's columns, those of earlier lists that a door still has, and one for each value that has none. */
-function columnsOf({ lists }: OrderState, doors: Door[], { t }: Wording): ListColumn[] {
+function columnsOf({ lists }: OrderState, doors: Door[], wording: Wording): ListColumn[] {
   const used = new Set(doors.map((door) => door.original.row?.listId));
   const [newest, ...earlier] = newestFirst(lists).filter(({ id }) => used.has(id));
   const listed = earlier.reduce<ListColumn[]>(
@@ -30,8 +39,8 @@ function columnsOf({ lists }: OrderState, doors: Door[], { t }: Wording): ListCo
     field === 'number' ||
     doors.some((door) => !isUnknown(door[`edited.${field}`]) || !isUnknown(door.original.nominal[field]));
   const added = LIST_FIELDS.filter((field) => !covered.has(field) && isNeeded(field)).map((field): ListColumn => {
-    const name = field === 'number' ? t('door.number') : t(`door.field.${field}`);
-    return isLengthField(field) ? { header: `${name} (mm)`, field, unit: 'mm' } : { header: name, field };
+    const column = isLengthField(field) ? ({ field, unit: 'mm' } as const) : { field };
+    return { ...column, header: ownHeader(column, wording) };
   });
   return [...listed, ...added];
 }
@@ -61,7 +70,8 @@ export function makerColumns(state: OrderState, doors: Door[], wording: Wording,
     if (field === 'handing' && now.handing)
       return like((read) => read === value) ?? wording.t(`door.handing.${now.handing}`);
     if (typeof value !== 'number') return value ?? '';
-    const model = like(Boolean) ?? '';
+    // In an empty column whose header names no unit, a bare figure could be read either way.
+    const model = like(Boolean) ?? (unitIn(column.header) ? '' : '0 mm');
     return column.field === 'size'
       ? writeSize(now, column, model, decimalMark)
       : writeLength(value, column.unit ?? 'mm', model, decimalMark);

@@ -1,5 +1,6 @@
 import type { DecimalMark } from '../../domain/door-list/write-cell';
 import type { Level } from '../../domain/measuring/deviation';
+import type { Unit } from '../../domain/sizes/millimetres';
 import type { Parcel } from '../../lists/parcels';
 
 export type Tint = Level | 'changed';
@@ -9,8 +10,8 @@ export type SheetCell = SheetValue | { value: SheetValue; tint: Tint };
 /** The export as both formats take it. */
 export interface Sheet {
   name: string;
-  /** `isText` keeps a workbook from making numbers of door and room numbers. */
-  columns: { header: string; isText: boolean }[];
+  /** In a workbook, `isText` keeps door and room numbers from becoming numbers, and lengths with a `unit` become them. */
+  columns: { header: string; isText: boolean; unit?: Unit }[];
   decimalMark: DecimalMark;
   parcels: Parcel<SheetCell[]>[];
 }

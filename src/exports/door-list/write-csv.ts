@@ -1,16 +1,14 @@
 import { formatCsvValue } from 'hucre/csv';
 import type { Separator } from '../../domain/door-list/list';
+import { guarded } from '../../lists/formula-guard';
 import { unpack } from '../../lists/parcels';
 import type { Bytes } from '../../ports';
 import { valueOf, type Sheet, type SheetCell } from './sheet';
 
-/** A basement's door -1.01 and a dash for "none" start as a formula does, and are none. */
-const HARMLESS = /^(?:-\d+(?:[.,]\d+)?|-+)$/;
-
 export function writeCsv({ columns, parcels }: Sheet, delimiter: Separator): Bytes {
   const fieldOf = (cell: SheetCell) => {
     const text = String(valueOf(cell)).trim();
-    return text && formatCsvValue(text, { delimiter, escapeFormulae: !HARMLESS.test(text) });
+    return text && formatCsvValue(guarded(text), { delimiter });
   };
   const rows = [columns.map(({ header }) => header), ...parcels.flatMap(unpack)];
   // Without the byte-order mark Excel garbles umlauts.

@@ -1,4 +1,6 @@
 import { rangeRef, writeXlsx, type CellStyle } from 'hucre/xlsx';
+import type { Unit } from '../../domain/sizes/millimetres';
+import { readFigure } from '../../domain/sizes/read';
 import { unpack } from '../../lists/parcels';
 import type { Bytes } from '../../ports';
 import { valueOf, type Sheet, type SheetCell, type SheetValue, type Tint } from './sheet';
@@ -20,10 +22,15 @@ const HEADER: CellStyle = { ...filled('E4E7EA', true), alignment: { wrapText: tr
 const TEXT: CellStyle = { numFmt: '@' };
 
 /** The number that is written exactly so. 1.10 and 007 are not, and stay text. */
-function numberIn(value: SheetValue, decimalMark: string): number | undefined {
-  if (typeof value === 'number') return value;
-  const number = Number(value.replace(decimalMark, '.'));
-  return /^-?[\d.,]{1,11}$/.test(value) && String(number).replace('.', decimalMark) === value ? number : undefined;
+function exactNumber(text: string, decimalMark: string): number | undefined {
+  const number = Number(text.replace(decimalMark, '.'));
+  return /^-?[\d.,]{1,11}$/.test(text) && String(number).replace('.', decimalMark) === text ? number : undefined;
+}
+
+function lengthNumber(text: string, unit: Unit): number | undefined {
+  const figure = readFigure(text);
+  if (!figure || figure.unit) return undefined;
+  return unit === 'mm' ? (figure.grouped ?? figure.value) : figure.value;
 }
 
 function widthFor(header: string, values: SheetValue[]): number {
@@ -36,13 +43,17 @@ export async function writeWorkbook({ name, columns, decimalMark, parcels }: She
   const values = columns.map((_, column) =>
     rows.map((row) => valueOf(row[column] ?? '')).filter((value) => value !== ''),
   );
-  const isNumeric = columns.map(
-    ({ isText }, column) => !isText && values[column]?.every((value) => numberIn(value, decimalMark) !== undefined),
-  );
+  const numberReaders = columns.map(({ isText, unit }, column): ((text: string) => number | undefined) | null => {
+    if (isText) return null;
+    if (unit) return (text) => lengthNumber(text, unit);
+    const read = (text: string) => exactNumber(text, decimalMark);
+    return values[column]?.every((value) => read(String(value)) !== undefined) ? read : null;
+  });
 
   function cellOf(cell: SheetCell, column: number) {
     const written = valueOf(cell);
-    const value = written === '' ? null : isNumeric[column] ? (numberIn(written, decimalMark) ?? null) : written;
+    const value =
+      typeof written === 'number' ? written : written ? (numberReaders[column]?.(written) ?? written) : null;
     const format = typeof value === 'string' ? TEXT : undefined;
     const style = typeof cell === 'object' ? { ...format, ...TINTS[cell.tint] } : format;
     return style ? { value, style } : value;

@@ -11,8 +11,6 @@ export interface OrderSummary extends OrderProgress {
   updatedAt: number;
   /** It holds changes that were made here and have not left this tablet. */
   unsent: boolean;
-  /** The code of its last handover from here. */
-  share: { code: string; expiresAt: number } | null;
 }
 
 async function readSummaries(tx: Connection): Promise<OrderSummary[]> {
@@ -38,7 +36,6 @@ async function readSummaries(tx: Connection): Promise<OrderSummary[]> {
       order,
       updatedAt: local.updatedAt,
       unsent: local.editedRevision > local.sentRevision,
-      share:
         local.shareCode && local.shareExpiresAt ? { code: local.shareCode, expiresAt: local.shareExpiresAt } : null,
     };
   });

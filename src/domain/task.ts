@@ -19,3 +19,8 @@ export const unwatched: Task = { signal: new AbortController().signal, report: (
 export function stopIfCancelled({ signal }: Pick<Task, 'signal'>): void {
   if (signal.aborted) throw new AppError('cancelled');
 }
+
+/** A task for one stage of another, whose whole progress fills the part from `start` to `end`. */
+export function partOf({ signal, report }: Task, start: number, end: number): Task {
+  return { signal, report: (progress) => report({ ...progress, fraction: start + (end - start) * progress.fraction }) };
+}

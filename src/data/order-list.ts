@@ -36,7 +36,6 @@ async function readSummaries(tx: Connection): Promise<OrderSummary[]> {
       order,
       updatedAt: local.updatedAt,
       unsent: local.editedRevision > local.sentRevision,
-        local.shareCode && local.shareExpiresAt ? { code: local.shareCode, expiresAt: local.shareExpiresAt } : null,
     };
   });
 }

@@ -1,4 +1,5 @@
 import { useState, useSyncExternalStore, type ComponentType } from 'react';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { Meter } from '../../src/meter/meter';
 import { Button, IconButton } from '../../src/ui/Button';
@@ -49,12 +50,12 @@ function Panel({ pretend }: { pretend: PretendMeter }) {
         />
       </Row>
       {unfolded && (
-        <Row wrap gap="none" style={styles.more}>
+        <View style={styles.more}>
           {SWITCHES.map(([key, label]) => (
             <Toggle key={key} label={label} value={conditions[key]} onChange={(on) => pretend.change({ [key]: on })} />
           ))}
           <Button label="Front-edge shot" onPress={() => pretend.shoot(Number(distance), 'front')} />
-        </Row>
+        </View>
       )}
     </Column>
   );
@@ -68,5 +69,5 @@ export function createStandInMeter(real: Meter): { meter: Meter; Panel: Componen
 const useStyles = themedStyles(({ shade, muted }) => ({
   panel: { paddingLeft: space.m, backgroundColor: shade, borderTopWidth: 1, borderColor: muted },
   distance: { width: 108, minHeight: 36 },
-  more: { columnGap: space.l, paddingBottom: space.s, paddingRight: space.m },
+  more: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.l, paddingBottom: space.s, paddingRight: space.m },
 }));

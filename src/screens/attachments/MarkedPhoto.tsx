@@ -33,10 +33,12 @@ interface Props {
   file: ReturnType<typeof usePhotoFile>;
   size: Box;
   marks?: readonly Mark[];
+  /** Thickens the marks, which would vanish on a small picture. */
+  weight?: number;
 }
 
 /** Decoration: whatever holds it carries the name. */
-export function MarkedPhoto({ file: { uri, onError }, size, marks }: Props) {
+export function MarkedPhoto({ file: { uri, onError }, size, marks, weight = 1 }: Props) {
   const paths = markPaths(marks, size.width, size.height);
   return (
     <View aria-hidden style={[size, { pointerEvents: 'none' }]}>
@@ -44,7 +46,7 @@ export function MarkedPhoto({ file: { uri, onError }, size, marks }: Props) {
       {paths.length > 0 && (
         <Svg {...size} fill="none" strokeLinecap="round" strokeLinejoin="round" style={StyleSheet.absoluteFill}>
           {paths.map(({ d, strokeWidth, colour }) => (
-            <Path key={colour} d={d} stroke={colour} strokeWidth={strokeWidth} />
+            <Path key={colour} d={d} stroke={colour} strokeWidth={strokeWidth * weight} />
           ))}
         </Svg>
       )}
@@ -66,7 +68,7 @@ export function Thumbnail({ orderId, photo, marks }: { orderId: string; photo: P
           </Text>
         </>
       ) : (
-        <MarkedPhoto file={file} size={fitPhoto(photo, THUMBNAIL)} marks={marks} />
+        <MarkedPhoto file={file} size={fitPhoto(photo, THUMBNAIL)} marks={marks} weight={2.5} />
       )}
     </View>
   );

@@ -54,7 +54,7 @@ export function ReportView({ state }: { state: OrderState }) {
           kind="primary"
           icon="file-export-outline"
           label={t('report.export')}
-          onPress={() => navigation.navigate('Export', { orderId: state.order.id })}
+          onPress={() => navigation.navigate('Export', { orderId: state.order.id, output: 'report' })}
         />
       </Footer>
     </>

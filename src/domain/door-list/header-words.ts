@@ -60,6 +60,7 @@ function plainWords(header: string): string {
     .normalize('NFKD')
     .replace(/[\u0300-\u036f\u00ad]/g, '')
     .replace(/[ßẞ]/g, 'ss')
+    .replace(/(?:nach )?DIN ?\d+/gi, '')
     .replace(/\b([bwh])x([bwh])(?:x[dt])?\b/gi, '$1 $2')
     .replace(/([a-z]{2})(?=[A-Z][a-z]|ID\b)/g, '$1 ')
     .toLowerCase()

@@ -14,8 +14,8 @@ const SIZE_WORDS =
 
 /** Which of the door's own dimensions a header names. "Sill Height" and "Wall Width" name none. */
 export function dimensionIn(meaning: string): 'width' | 'height' | 'both' | undefined {
-  // "Type" stands before each parameter of a type in some exports, and "nach DIN" after a size.
-  if (!SIZE_WORDS.test(meaning.replace(/^type (?=\w)| (?:to )?handing$/g, ''))) return undefined;
+  // "Type" stands before each parameter of a type in some exports.
+  if (!SIZE_WORDS.test(meaning.replace(/^type (?=\w)/, ''))) return undefined;
   const [width, height] = [meaning.includes('width'), meaning.includes('height')];
   if (width !== height) return width ? 'width' : 'height';
   return width || /size|structural|modular|clear|opening$/.test(meaning) ? 'both' : undefined;

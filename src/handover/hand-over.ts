@@ -2,12 +2,11 @@ import { fitsOneHandover, LIMITS } from '../../contract/limits';
 import { markSent } from '../data/sent';
 import { AppError } from '../domain/errors';
 import { sha256Of } from '../domain/order/files';
-import type { Task } from '../domain/task';
+import { partOf, type Task } from '../domain/task';
 import type { Services } from '../services';
 import { knownCodes, rememberCode, type KnownCode } from './known-codes';
 import { packOrder, type Parcel } from './parcel';
 import { chosenServer, type HandoverServer, type ServerServices } from './server';
-import { partOf } from './part-of-task';
 import { transferAll } from './transfers';
 
 type HandOverServices = ServerServices & Pick<Services, 'files' | 'sha256'>;

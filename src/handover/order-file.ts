@@ -1,6 +1,6 @@
 import { AppError } from '../domain/errors';
 import { sha256Of } from '../domain/order/files';
-import { stopIfCancelled, type Task } from '../domain/task';
+import { partOf, stopIfCancelled, type Task } from '../domain/task';
 import { exportFileName, writeToOutbox } from '../exports/outbox';
 import type { PlanServices } from '../plans/match-plans';
 import type { Bytes, LocalFile } from '../ports';
@@ -8,7 +8,6 @@ import type { Services } from '../services';
 import { contentsSchema, packOrder, type Contents, type Parcel } from './parcel';
 import { receive, type Receipt, type Source } from './receive';
 import { readJson } from './request';
-import { partOf } from './part-of-task';
 
 // A signature, the plans and photos end to end, the contents as JSON, and a last line with that
 // JSON's length and hash. Unlike a zip, it needs no checksum of gigabytes worked out in JavaScript.

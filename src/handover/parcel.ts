@@ -4,8 +4,7 @@ import type { Storage } from '../data/order-files';
 import { batches } from '../domain/batches';
 import { PAYLOAD_FORMAT, writePart, type Payload } from '../domain/merge/payload';
 import { filesOf, type OrderState } from '../domain/order/state';
-import { stopIfCancelled, type Task } from '../domain/task';
-import { partOf } from './part-of-task';
+import { partOf, stopIfCancelled, type Task } from '../domain/task';
 import type { LocalFile } from '../ports';
 
 /** An order ready to leave, by the server or in a file. */

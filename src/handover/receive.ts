@@ -10,14 +10,13 @@ import { newsBetween, type News } from '../domain/merge/news';
 import { checkChange, readPart, readPayload, type Payload } from '../domain/merge/payload';
 import { fileNameSchema, sha256Of } from '../domain/order/files';
 import { filesOf } from '../domain/order/state';
-import { stopIfCancelled, type Task } from '../domain/task';
+import { partOf, stopIfCancelled, type Task } from '../domain/task';
 import { matchPlans, type PlanServices } from '../plans/match-plans';
 import type { Bytes } from '../ports';
 import { rememberCode } from './known-codes';
 import type { Watch } from './network';
 import type { Contents } from './parcel';
 import { chosenServer, type ServerServices } from './server';
-import { partOf } from './part-of-task';
 import { transferAll } from './transfers';
 
 /** The server, or an order file. */

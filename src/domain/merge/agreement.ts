@@ -17,7 +17,8 @@ const ESSENCES: Essences = {
     listIndex: bookkeeping,
     method: bookkeeping,
   },
-  plan: { hasText: bookkeeping },
+  plan: { hasText: bookkeeping, becomesCurrent: bookkeeping },
+  floor: { previousVersion: bookkeeping, routeCarried: bookkeeping },
   pin: { match: bookkeeping, placed: (spot) => spot && [spot.page, spot.x, spot.y] },
 };
 

@@ -52,7 +52,8 @@ export function joinDoors(state: OrderState, chosenId: string, otherId: string):
   // The build-up that the heights were worked out with goes with them.
   const { buildUpMm } = nominalOf(going);
   const takesHeights = POINTS.height.some((point) => going[point] && work[point] === going[point]);
-  if (takesHeights && buildUpMm !== null) work['edited.buildUpMm'] = buildUpMm;
+  if (takesHeights && buildUpMm !== null)
+    Object.assign(work, { 'edited.buildUpMm': buildUpMm, downward: going.downward });
   return [
     put('door', staying.id, work),
     ...followBuildUp({ ...staying, ...work }),

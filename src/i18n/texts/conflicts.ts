@@ -22,8 +22,8 @@ export const en = {
   fromStop: 'From stop {{stop}} of {{count}}: {{doors}}',
   field: {
     thresholds: 'Thresholds',
-    date: 'Date',
     original: 'Row in the door list',
+    downward: 'Metre mark down to the raw floor',
     obstacle: 'Why it was not measured',
     accepted: 'Reason for accepting',
     recheck: 'To be checked again',
@@ -76,8 +76,8 @@ export const de: typeof en = {
   fromStop: 'Ab Station {{stop}} von {{count}}: {{doors}}',
   field: {
     thresholds: 'Grenzwerte',
-    date: 'Datum',
     original: 'Zeile der Türliste',
+    downward: 'Meterriss bis Rohboden',
     obstacle: 'Grund für fehlendes Aufmaß',
     accepted: 'Grund für das Akzeptieren',
     recheck: 'Erneut zu prüfen',

@@ -1,20 +1,24 @@
 import { useState } from 'react';
 import { editOrder } from '../../data/write-order';
 import { isAddedOnSite, nominalOf, type Door } from '../../domain/doors/door';
+import { editNominal } from '../../domain/doors/edit-nominal';
 import { governingMeasurement } from '../../domain/measuring/assessment';
 import { DIMENSIONS } from '../../domain/measuring/measurement';
 import { joinDoors } from '../../domain/merge/choices';
+import { put, type Edit } from '../../domain/merge/edit';
 import { attachmentsOf } from '../../domain/order/doors';
 import type { OrderState } from '../../domain/order/state';
+import { unwatched } from '../../domain/task';
 import { useServices } from '../../hooks/services';
 import { useWording } from '../../hooks/settings';
+import { matchPlans } from '../../plans/match-plans';
 import { Button } from '../../ui/Button';
 import { useConfirm } from '../../ui/confirm';
 import { Column, Row } from '../../ui/layout';
 import { Text } from '../../ui/Text';
 import { useAction } from '../../ui/use-action';
+import { DoorFormDialog } from '../doors/DoorFormDialog';
 import { Card, CardOption } from './Card';
-import { RenumberDialog } from './RenumberDialog';
 
 function DoorFacts({ state, door }: { state: OrderState; door: Door }) {
   const { t, size, length } = useWording();
@@ -47,10 +51,15 @@ function DoorFacts({ state, door }: { state: OrderState; door: Door }) {
 /** Doors that met under one number: one door entered twice, or two that need a number each. */
 export function ClashCard({ state, doors }: { state: OrderState; doors: Door[] }) {
   const { t } = useWording();
-  const { store } = useServices();
+  const services = useServices();
   const confirm = useConfirm();
   const [renumbering, setRenumbering] = useState<Door | null>(null);
 
+  const matchAgain = useAction(() => matchPlans(services, state.order.id, unwatched));
+  const save = async (decide: (now: OrderState) => Edit[]) => {
+    await editOrder(services.store, state.order.id, decide);
+    matchAgain();
+  };
   const join = useAction(async ({ id, number }: Door) => {
     const other = doors.find((door) => door.id !== id);
     const question = {
@@ -58,8 +67,7 @@ export function ClashCard({ state, doors }: { state: OrderState; doors: Door[] }
       message: t('conflicts.joinMessage'),
       action: t('conflicts.joinAction'),
     };
-    if (other && (await confirm(question)))
-      await editOrder(store, state.order.id, (now) => joinDoors(now, id, other.id));
+    if (other && (await confirm(question))) await save((now) => joinDoors(now, id, other.id));
   });
 
   return (
@@ -76,7 +84,18 @@ export function ClashCard({ state, doors }: { state: OrderState; doors: Door[] }
           </Row>
         </CardOption>
       ))}
-      {renumbering && <RenumberDialog state={state} door={renumbering} onClose={() => setRenumbering(null)} />}
+      {renumbering && (
+        <DoorFormDialog
+          title={t('conflicts.renumber')}
+          state={state}
+          door={renumbering}
+          values={{ ...nominalOf(renumbering), number: renumbering.number }}
+          onSubmit={({ number, ...nominal }) =>
+            save(() => [put('door', renumbering.id, { number }), ...editNominal(renumbering, nominal)])
+          }
+          onClose={() => setRenumbering(null)}
+        />
+      )}
     </Card>
   );
 }

@@ -1,14 +1,35 @@
+import type { Mark } from '../../domain/attachments/attachment';
 import type { Conflict } from '../../domain/merge/change';
 import { choose } from '../../domain/merge/choices';
 import type { OrderState } from '../../domain/order/state';
+import { pinOwners, type Spot } from '../../domain/plans/pin';
 import { useEdit } from '../../hooks/order';
 import { useWording } from '../../hooks/settings';
 import { Button } from '../../ui/Button';
 import { Column, Row } from '../../ui/layout';
 import { Text } from '../../ui/Text';
+import { Thumbnail } from '../attachments/MarkedPhoto';
+import { PlanCrop } from '../plan/PlanCrop';
 import { useStack } from '../shell/routes';
 import { Card, CardOption } from './Card';
 import { describeConflict } from './describe';
+
+/** Where words are not enough: a pin on its plan, marks on their photo. */
+function Picture({
+  state,
+  conflict: { entityId, field },
+  value,
+}: {
+  state: OrderState;
+  conflict: Conflict;
+  value: unknown;
+}) {
+  const orderId = state.order.id;
+  const plan = field === 'placed' && state.plans.get(pinOwners(entityId).planId);
+  if (plan && value) return <PlanCrop orderId={orderId} plan={plan} spot={value as Spot} />;
+  const photo = field === 'marks' && state.attachments.get(entityId)?.photo;
+  return photo && <Thumbnail orderId={orderId} photo={photo} marks={value as Mark[] | undefined} />;
+}
 
 export function ConflictCard({ state, conflict }: { state: OrderState; conflict: Conflict }) {
   const wording = useWording();
@@ -41,6 +62,7 @@ export function ConflictCard({ state, conflict }: { state: OrderState; conflict:
               onPress={() => edit((now) => choose(now, conflict, value))}
             />
           </Row>
+          <Picture state={state} conflict={conflict} value={value} />
         </CardOption>
       ))}
     </Card>

@@ -19,12 +19,10 @@ const yesOrNo =
   (value: boolean) =>
     t(value ? 'conflicts.yes' : 'conflicts.no');
 
-/** "2100 mm (laser, Raw floor: 2180 − 80)" */
-function sayMeasurement({ t, length, figure }: Wording, { valueMm, source, reference }: Measurement): string {
-  const sum =
-    reference &&
-    `${t(`door.datum.${reference.datum}`)}: ${figure(reference.readingMm)} ${reference.offsetMm > 0 ? '+' : '−'} ${figure(Math.abs(reference.offsetMm))}`;
-  return `${length(valueMm)} (${[t(`door.source.${source}`), sum].filter(Boolean).join(', ')})`;
+/** "2100 mm (laser, Raw floor: 2180 − 80 = 2100)" */
+function sayMeasurement({ t, length, sum }: Wording, { valueMm, source, reference }: Measurement): string {
+  const worked = reference && `${t(`door.datum.${reference.datum}`)}: ${sum(reference.readingMm, reference.offsetMm)}`;
+  return `${length(valueMm)} (${[t(`door.source.${source}`), worked].filter(Boolean).join(', ')})`;
 }
 
 /** Only what differs, since a maker's row can have a hundred cells. */
@@ -67,6 +65,7 @@ export function doorWords(wording: Wording, state: OrderState, door: Door): Word
     ...Object.fromEntries<unknown>([...edited, ...points]),
     number: [t('door.number'), String],
     original: [t('conflicts.field.original'), (original, rival) => sayRow(wording, state, original, rival)],
+    downward: [t('conflicts.field.downward'), ({ readingMm, markMm }) => wording.sum(readingMm, -markMm)],
     dropped: flag(t('door.dropped')),
     obstacle: [t('conflicts.field.obstacle'), (obstacle) => t(`door.obstacle.${obstacle}`)],
     accepted: [t('conflicts.field.accepted'), ({ reason }) => reason],
@@ -88,7 +87,7 @@ function sayRoute({ t }: Wording, state: OrderState, route: string[], rival: str
 }
 
 export function otherWords(wording: Wording, state: OrderState): { [K in Kind]?: WordsOf<K> } {
-  const { t, length, size, moment } = wording;
+  const { t, length, size } = wording;
   const percent = (fraction: number) => (fraction * 100).toLocaleString(wording.language, { maximumFractionDigits: 1 });
   return {
     order: {
@@ -107,7 +106,6 @@ export function otherWords(wording: Wording, state: OrderState): { [K in Kind]?:
       floorLabel: [t('door.field.floor'), String],
       versionLabel: [t('conflicts.field.version'), String],
       title: [t('orders.name'), String],
-      importedAt: [t('conflicts.field.date'), moment],
     },
     floor: {
       currentVersion: [t('conflicts.field.currentVersion'), String],

@@ -1,3 +1,4 @@
+import { utf8toString } from '@exodus/bytes/utf8.js';
 import type { z } from 'zod';
 import { refusalSchema, REFUSALS, type Reason } from '../../contract/messages';
 import { AppError, type ErrorCode } from '../domain/errors';
@@ -23,7 +24,7 @@ const ERRORS_BY_REASON = new Map<string | undefined, ErrorCode>([
 /** Undefined unless the bytes are JSON of that shape. */
 export function readJson<Value>(bytes: Bytes, schema: z.ZodType<Value>): Value | undefined {
   try {
-    return schema.parse(JSON.parse(new TextDecoder().decode(bytes)));
+    return schema.parse(JSON.parse(utf8toString(bytes)));
   } catch {
     return undefined;
   }

@@ -21,7 +21,7 @@ function openTab(context, address, { onMessage, onGone }) {
     return tab;
   });
   return {
-    runScript: (script) => opening.then((tab) => tab.evaluate(script)).catch(onGone),
+    runScript: (script) => void opening.then((tab) => tab.evaluate(script)).catch(onGone),
     close: () => opening.then((tab) => tab.close()),
   };
 }
@@ -36,8 +36,8 @@ test("the engine's device page reads and renders a plan from file://, and restar
   );
 
   const pages = await Promise.all([1, 2].map((page) => planText.readPage(uri, page)));
-  expect(pages[0].words).toContainEqual(expect.objectContaining({ text: 'T-0.03' }));
-  expect(pages[1].words).toContainEqual(expect.objectContaining({ text: 'T-1.03' }));
+  expect(pages[0].phrases).toContainEqual(expect.objectContaining({ text: 'T-0.03' }));
+  expect(pages[1].phrases).toContainEqual(expect.objectContaining({ text: 'T-1.03' }));
 
   const image = sharp(await planRenderer.render({ uri, page: 2, region: WHOLE_PAGE, widthPx: 800, format: 'png' }));
   expect(await image.metadata()).toMatchObject({ format: 'png', width: 800 });

@@ -2,6 +2,7 @@ import type { Door } from '../doors/door';
 import type { OrderState } from '../order/state';
 import { currentPlacements, currentPlans, placementsOn, type Placement } from '../plans/placements';
 import { floorId, type Plan } from '../plans/plan';
+import { questionsOf } from '../plans/questions';
 import { walksOf, walkWith } from '../route/walks';
 import type { PagePoint } from './camera';
 
@@ -22,11 +23,13 @@ export interface SheetPin extends PagePoint {
 /** The pins on a sheet, in walking order if there is a route. */
 export function pinsOn(state: OrderState, { plan, page }: Sheet, route: readonly string[] = []): SheetPin[] {
   const stops = new Map(route.map((doorId, index) => [doorId, index + 1]));
+  const questions = questionsOf(state);
+  const isCurrent = currentPlans(state).includes(plan);
   return placementsOn(state, plan.id)
-    .flatMap(({ doorId, pin, hit }) => {
+    .flatMap(({ doorId, hit }) => {
       const door = state.doors.get(doorId);
       if (!door || door.dropped || hit.page !== page) return [];
-      const unconfirmed = Boolean(pin.placed ? pin.placed.carried : pin.match?.ask);
+      const unconfirmed = isCurrent && questions.has(doorId);
       return { door, x: hit.x, y: hit.y, unconfirmed, stop: stops.get(doorId) };
     })
     .sort((a, b) => (a.stop ?? route.length + 1) - (b.stop ?? route.length + 1));

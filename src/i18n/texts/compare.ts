@@ -26,18 +26,18 @@ export const en = {
 };
 
 export const de: typeof en = {
-  title: 'Versionen vergleichen',
+  title: 'Planstände vergleichen',
   old: 'Alt',
   new: 'Neu',
-  oldVersion: 'Alte Version',
-  newVersion: 'Neue Version',
+  oldVersion: 'Alter Stand',
+  newVersion: 'Neuer Stand',
   current: 'Aktuell',
   view: 'Ansicht',
   overlay: 'Überlagert',
   sideBySide: 'Nebeneinander',
   opacity: 'Deckkraft',
-  towardsOld: 'Mehr von der alten Version',
-  towardsNew: 'Mehr von der neuen Version',
+  towardsOld: 'Mehr vom alten Stand',
+  towardsNew: 'Mehr vom neuen Stand',
   changes: 'Änderungen',
   changeCount_one: '{{count}} Änderung',
   changeCount_other: '{{count}} Änderungen',
@@ -46,9 +46,9 @@ export const de: typeof en = {
   noChangesMessage: 'Keine Türnummer ist hinzugekommen, entfallen oder verschoben, und kein Maß weicht ab.',
   noTextTitle: 'Kein lesbarer Text',
   noTextMessage:
-    'Eine der Versionen ist ein Scan, daher lassen sich ihre Türen nicht auflisten. Vergleichen Sie die Zeichnungen selbst.',
+    'Einer der Stände ist ein Scan, daher lassen sich seine Türen nicht auflisten. Vergleichen Sie die Zeichnungen selbst.',
   unpairedTitle: 'Keine gemeinsamen Blätter',
-  unpairedMessage: 'Kein Blatt der einen Version passt auf ein Blatt der anderen. Öffnen Sie sie einzeln unter Pläne.',
+  unpairedMessage: 'Kein Blatt des einen Stands passt auf ein Blatt des anderen. Öffnen Sie sie einzeln unter Pläne.',
   emptyTitle: 'Noch nichts zu vergleichen',
-  emptyMessage: 'Importieren Sie zuerst eine weitere Version des Plans für dieses Geschoss.',
+  emptyMessage: 'Importieren Sie zuerst einen weiteren Planstand für dieses Geschoss.',
 };

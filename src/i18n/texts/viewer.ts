@@ -37,10 +37,10 @@ export const en = {
 
 export const de: typeof en = {
   plan: 'Plan',
-  drawing: 'Zeichnung von {{floor}}, Version {{version}}',
+  drawing: 'Zeichnung von {{floor}}, Stand {{version}}',
   crop: 'Planausschnitt',
-  version: 'Version {{version}}',
-  otherVersion: 'Version {{version}}, nicht aktuell',
+  version: 'Stand {{version}}',
+  otherVersion: 'Stand {{version}}, nicht aktuell',
   sheet: 'Blatt',
   page: 'Seite',
   pageOf: 'Seite {{page}} von {{pageCount}}',

@@ -1,7 +1,5 @@
 import { useDeferredValue, useImperativeHandle, useMemo, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import Svg, { Path } from 'react-native-svg';
 import type { OrderState } from '../../domain/order/state';
 import type { Spot } from '../../domain/plans/pin';
 import { pointSeenAt, sheetBox, zoomedBy, type ScreenPoint } from '../../domain/viewer/camera';
@@ -9,7 +7,6 @@ import { pageSizeOf } from '../../domain/viewer/page';
 import { pinNear } from '../../domain/viewer/pin-layout';
 import { pinsOn, type Sheet } from '../../domain/viewer/sheets';
 import { Column } from '../../ui/layout';
-import { ROUTE_COLOUR } from '../../ui/status-colours';
 import type { Dragging } from './pins/Draggable';
 import { Pins } from './pins/Pins';
 import { OnSheet } from './stage/OnSheet';
@@ -37,14 +34,6 @@ interface Props extends Sheet {
   /** While it is given, pins can be dragged. */
   dragging?: Dragging;
   ref?: Ref<SpotFinder>;
-}
-
-function Crosshair() {
-  return (
-    <Svg aria-hidden width={40} height={40}>
-      <Path d="M20 0v16m0 8v16M0 20h16m8 0h16" stroke={ROUTE_COLOUR} strokeWidth={2} />
-    </Svg>
-  );
 }
 
 function SheetViewer({
@@ -94,14 +83,11 @@ function SheetViewer({
         label={t('viewer.plan')}
         viewport={viewport}
         onTap={onTap}
+        aiming={Boolean(onPressSpot)}
         controls={
-          <View style={[styles.layer, onPressSpot && styles.untouchable]}>
-            <OnSheet viewport={viewport}>
-              {' '}
-              <Pins order={state.order} camera={pinsCamera} {...{ pins, frame, selectedId, onPress, dragging }} />
-            </OnSheet>
-            {onPressSpot && <Crosshair />}
-          </View>
+          <OnSheet viewport={viewport}>
+            <Pins order={state.order} camera={pinsCamera} {...{ pins, frame, selectedId, onPress, dragging }} />
+          </OnSheet>
         }
       >
         <OnSheet viewport={viewport}>
@@ -122,8 +108,3 @@ function SheetViewer({
 export function PlanViewer(props: Props) {
   return <SheetViewer key={`${props.plan.id}/${props.page}`} {...props} />;
 }
-
-const styles = StyleSheet.create({
-  layer: { ...StyleSheet.absoluteFill, alignItems: 'center', justifyContent: 'center', pointerEvents: 'box-none' },
-  untouchable: { pointerEvents: 'none' },
-});

@@ -21,10 +21,10 @@ export function usePicture<For extends Wanted>(wanted: For | null) {
 
   useEffect(() => {
     if (!wanted) return;
-    const { orderId, file, page, region, widthPx, tint } = wanted;
+    const { orderId, file, ...request } = wanted;
     const interest = new AbortController();
     requireFile(files, orderId, file)
-      .then(({ uri }) => planRenderer.picture({ uri, page, region, widthPx, tint }, interest.signal))
+      .then(({ uri }) => planRenderer.picture({ ...request, uri }, interest.signal))
       .then(
         (picture) => (interest.signal.aborted ? picture.release() : setDrawn({ ...picture, wanted })),
         (error: unknown) => {

@@ -1,7 +1,7 @@
 import { expect } from '@playwright/test';
 
 export const viewer = (page) => page.getByRole('group', { name: 'Plan', exact: true });
-export const drawing = (scope) => scope.getByRole('img', { name: 'Drawing of ' });
+export const drawing = (scope) => scope.getByRole('img', { name: 'Drawing of ' }).first();
 export const pin = (page, number) => viewer(page).getByRole('button', { name: `${number}, ` });
 
 /** A box once it has stopped gliding. */
@@ -15,7 +15,7 @@ export async function restingBox(locator) {
 /** Where a pin points, from 0 to 1 on its sheet. */
 export async function pinSpot(page, number) {
   const sheet = await restingBox(drawing(page));
-  const tip = await pin(page, number).evaluate((label) => label.parentElement.parentElement.getBoundingClientRect());
+  const tip = await pin(page, number).evaluate((label) => label.closest('[style*=scale]').getBoundingClientRect());
   return { x: (tip.x - sheet.x) / sheet.width, y: (tip.y - sheet.y) / sheet.height };
 }
 
@@ -26,7 +26,7 @@ export async function expectPinAt(page, number, { x, y }, tolerance = 0.005) {
 
 /** Where a spot of the sheet is in the window. */
 export async function pointOf(page, { x, y }) {
-  const sheet = await restingBox(drawing(page).first());
+  const sheet = await restingBox(drawing(page));
   return { x: sheet.x + x * sheet.width, y: sheet.y + y * sheet.height };
 }
 
@@ -51,4 +51,12 @@ export async function dragFingers(page, ...strokes) {
   await touch('touchStart', at(0));
   for (let step = 1; step <= 12; step++) await touch('touchMove', at(step / 12));
   await touch('touchEnd', []);
+}
+
+export const planRow = (page, title) => page.getByRole('button', { name: title }).first();
+
+/** From the Plans view to the Plan screen. */
+export async function openPlan(page, title) {
+  await planRow(page, title).click();
+  await expect(drawing(page)).toBeVisible();
 }

@@ -16,8 +16,11 @@ export function OnSheet({ viewport: { live, frame }, children }: { viewport: Vie
   const scaled = useAnimatedStyle(() => ({ transform: [{ scale: scale.get() }] }));
   const unscaled = useAnimatedStyle(() => ({ transform: [{ scale: 1 / scale.get() }] }));
   return (
-    <Animated.View style={[styles.moved, moved]}>
-      <Animated.View style={[styles.origin, { width: frame.widthPt, height: frame.heightPt }, scaled]}>
+    <Animated.View pointerEvents="box-none" style={[styles.moved, moved]}>
+      <Animated.View
+        pointerEvents="box-none"
+        style={[styles.origin, { width: frame.widthPt, height: frame.heightPt }, scaled]}
+      >
         <Unscaled value={unscaled}>{children}</Unscaled>
       </Animated.View>
     </Animated.View>
@@ -56,9 +59,9 @@ const styles = StyleSheet.create({
   // As a layer of its own, a browser pans it without painting. Only the zoom inside it paints.
   moved: {
     ...StyleSheet.absoluteFill,
-    pointerEvents: 'box-none',
+
     ...(Platform.OS === 'web' && { willChange: 'transform' }),
   },
-  origin: { position: 'absolute', left: 0, top: 0, transformOrigin: 'left top', pointerEvents: 'box-none' },
+  origin: { position: 'absolute', left: 0, top: 0, transformOrigin: 'left top' },
   untouchable: { pointerEvents: 'none' },
 });

@@ -1,7 +1,9 @@
 import { useRef, type ReactNode } from 'react';
 import { Platform, StyleSheet, View, type ViewStyle } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import Svg, { Path } from 'react-native-svg';
 import { closestSpan, zoomedBy, type ScreenPoint } from '../../../domain/viewer/camera';
+import { ROUTE_COLOUR } from '../../../ui/status-colours';
 import { themedStyles } from '../../../ui/theme';
 import { DRAG_FROM_DP, useGestures } from './use-gestures';
 import { useMouseAndKeys } from './use-mouse-and-keys';
@@ -17,11 +19,21 @@ interface Props {
   children: ReactNode;
   /** What lies on the drawing and takes its own taps. */
   controls?: ReactNode;
+  /** A cross marks the middle, and taps on the controls are the stage's too. */
+  aiming?: boolean;
   onTap?: (at: ScreenPoint) => void;
 }
 
+function Crosshair() {
+  return (
+    <Svg aria-hidden width={40} height={40}>
+      <Path d="M20 0v16m0 8v16M0 20h16m8 0h16" stroke={ROUTE_COLOUR} strokeWidth={2} />
+    </Svg>
+  );
+}
+
 /** The window onto a sheet: fingers, mouse and keys move its camera. */
-export function Stage({ label, viewport, children, controls, onTap }: Props) {
+export function Stage({ label, viewport, children, controls, aiming, onTap }: Props) {
   const styles = useStyles();
   const stage = useRef<View>(null);
   const { frame, settled, glideTo, onLayout } = viewport;
@@ -45,9 +57,10 @@ export function Stage({ label, viewport, children, controls, onTap }: Props) {
   return (
     <GestureDetector gesture={panAndPinch}>
       <View ref={stage} role="group" aria-label={label} tabIndex={0} onLayout={onLayout} style={styles.stage}>
+        <View style={styles.drawing}>{measured && children}</View>
         <GestureDetector gesture={Gesture.Exclusive(doubleTap, tap)}>
-          <View collapsable={false} style={styles.drawing}>
-            {measured && children}
+          <View collapsable={false} style={[styles.glass, aiming && styles.onTop]}>
+            {aiming && <Crosshair />}
           </View>
         </GestureDetector>
         {measured && controls}
@@ -62,4 +75,6 @@ const overflow = (Platform.OS === 'web' ? 'clip' : 'hidden') as ViewStyle['overf
 const useStyles = themedStyles(({ shade }) => ({
   stage: { flex: 1, overflow, backgroundColor: shade, outlineOffset: -2 },
   drawing: { ...StyleSheet.absoluteFill, isolation: 'isolate' },
+  glass: { ...StyleSheet.absoluteFill, alignItems: 'center', justifyContent: 'center' },
+  onTop: { zIndex: 1 },
 }));

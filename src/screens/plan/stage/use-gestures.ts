@@ -14,6 +14,7 @@ const FLING_S = 0.1;
 /** Panning and pinching. */
 export function useGestures({ frame, live, settle, glideTo }: Viewport) {
   const drawn = useSharedValue(FIT);
+  const betweenFingers = useSharedValue({ left: 0, top: 0 });
   return useMemo(() => {
     const mouse = PointerType.MOUSE;
 
@@ -41,11 +42,13 @@ export function useGestures({ frame, live, settle, glideTo }: Viewport) {
       });
 
     const pinch = Gesture.Pinch()
-      .onChange(({ scaleChange, focalX, focalY }) =>
-        move(zoomedBy(live.get(), frame, scaleChange, { left: focalX, top: focalY })),
-      )
+      // In a browser the pinch's own focal point is from the window's corner, on devices from the view's.
+      .onTouchesMove(({ allTouches: [one, other] }) => {
+        if (one && other) betweenFingers.set({ left: (one.x + other.x) / 2, top: (one.y + other.y) / 2 });
+      })
+      .onChange(({ scaleChange }) => move(zoomedBy(live.get(), frame, scaleChange, betweenFingers.get())))
       .onEnd(rest);
 
     return Gesture.Simultaneous(pan, pinch);
-  }, [frame, live, drawn, settle, glideTo]);
+  }, [frame, live, drawn, betweenFingers, settle, glideTo]);
 }

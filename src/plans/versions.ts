@@ -9,6 +9,7 @@ import { plansOfVersion, removePlan } from '../domain/plans/versions/floors';
 import type { Reading } from '../domain/plans/versions/pair-sheets';
 import { stopIfCancelled, unwatched, type Task } from '../domain/task';
 import { inTurn } from './in-turn';
+import { matchPlans } from './match-plans';
 import { doorNumbersOf, readPlans, type PlanServices } from './read-plan';
 
 export interface VersionRef {
@@ -28,9 +29,15 @@ export async function prepareTakeOver(
   const oldPlans = plansOfVersion(state, floorId, previousVersion);
   const becomeCurrent = put('floor', floorId, { currentVersion: versionLabel, previousVersion });
   if (oldPlans.length === 0) return () => [becomeCurrent];
-  const before = await readPlans(services, state, oldPlans, unwatched);
-  const comparison = await services.background.compareReadings(before, arriving, doorNumbersOf(state));
-  return (latest) => [becomeCurrent, ...carryOver(latest, { ...comparison, oldPlans, arriving })];
+
+  const sheets = plansOfVersion(state, floorId, versionLabel);
+  const earlier = sheets.filter(({ id }) => !arriving.some(({ plan }) => plan.id === id));
+  const oldVersion = await readPlans(services, state, oldPlans, unwatched);
+  const newVersion = [...arriving, ...(await readPlans(services, state, earlier, unwatched))].sort(
+    (a, b) => sheets.indexOf(a.plan) - sheets.indexOf(b.plan),
+  );
+  const comparison = await services.background.compareReadings(oldVersion, newVersion, doorNumbersOf(state));
+  return (latest) => [becomeCurrent, ...carryOver(latest, { ...comparison, oldPlans, newVersion, arriving })];
 }
 
 export function makeVersionCurrent(
@@ -57,6 +64,8 @@ export function makeVersionCurrent(
 }
 
 /** Deletes a plan with its pins, its text and its file. */
-export function deletePlan(services: PlanServices, orderId: string, planId: string): Promise<OrderState> {
-  return inTurn(services.store, () => editAndDiscard(services, orderId, (state) => removePlan(state, planId)));
+export async function deletePlan(services: PlanServices, orderId: string, planId: string): Promise<void> {
+  await inTurn(services.store, () => editAndDiscard(services, orderId, (state) => removePlan(state, planId)));
+  // An older version may be current again, and the list may have changed since it was.
+  await matchPlans(services, orderId, unwatched);
 }

@@ -3,7 +3,7 @@ export const en = {
   tab: { questions: 'To confirm', unplaced: 'No pin', unlisted: 'Not listed' },
   sheet: 'sheet {{page}}',
   reason: {
-    repeated: 'The number appears {{times}} times. Which one is the door?',
+    repeated: 'The number stands in {{times}} places. Which one is the door?',
     doubtful: 'This may be a room, a dimension or a note. Is it the door?',
     carried: 'Carried over from the previous version. Is the door still here?',
   },
@@ -33,7 +33,7 @@ export const en = {
   size: {
     title: 'Size check',
     summary: 'List against plan',
-    result: { same: 'Same', otherBasis: 'Same on another basis', differs: 'Differs', notStated: 'Not stated' },
+    result: { same: 'Same', otherBasis: 'Same, other basis', differs: 'Differs', notStated: 'Not stated' },
     list: 'List',
     plan: 'Plan',
     take: 'Take the plan’s size',
@@ -85,7 +85,7 @@ export const de: typeof en = {
     summary: 'Liste und Plan',
     result: {
       same: 'Gleich',
-      otherBasis: 'Gleich bei anderem Maßbezug',
+      otherBasis: 'Anderer Maßbezug',
       differs: 'Abweichend',
       notStated: 'Ohne Angabe',
     },
@@ -93,7 +93,7 @@ export const de: typeof en = {
     plan: 'Plan',
     take: 'Planmaß übernehmen',
     keep: 'Listenmaß behalten',
-    kept: 'Listenmaß behalten',
+    kept: 'Listenmaß bleibt',
     taken: '{{number}} hat jetzt {{size}}.',
     converted: 'Im Maßbezug dieses Auftrags ist das Planmaß {{size}}.',
     noneTitle: 'Keine Unterschiede',

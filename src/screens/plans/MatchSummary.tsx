@@ -38,7 +38,7 @@ export function MatchSummary({ state }: { state: OrderState }) {
       </Column>
       <ListRow
         title={t('review.title')}
-        detail={open.join(' · ') || t('plans.nothingToConfirm')}
+        detail={open.join('\n') || t('plans.nothingToConfirm')}
         leading={questions > 0 ? <Icon name="alert" colour="warning" /> : <Icon name="map-marker-outline" />}
         trailing={<Icon name="chevron-right" />}
         onPress={() => navigation.navigate('Review', { orderId })}

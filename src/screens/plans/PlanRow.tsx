@@ -23,6 +23,7 @@ export function PlanRow({ state, plan }: { state: OrderState; plan: Plan }) {
   const name = plan.title;
   const placed = pinCountOn(state, plan.id);
   const progress = plan.hasText === undefined ? t('plans.beingRead') : t('plans.placed', { placed });
+  const cause = plan.hasText === false ? 'scan' : plan.hasText && state.doors.size > 0 && 'noneFound';
 
   const open = () => navigation.navigate('Plan', { orderId, planId: plan.id });
   const openOriginal = () => navigation.navigate('Pdf', { folder: orderId, name: plan.file, title: name });
@@ -49,9 +50,9 @@ export function PlanRow({ state, plan }: { state: OrderState; plan: Plan }) {
           />
         }
       />
-      {plan.hasText === false && placed === 0 && (
+      {placed === 0 && cause && (
         <Column pad="m">
-          <Notice title={t('plans.scanTitle')} message={t('plans.scanHint')}>
+          <Notice title={t(`plans.${cause}Title`)} message={t(`plans.${cause}Hint`)}>
             <Button icon="map-marker-plus-outline" label={t('plans.placeManually')} onPress={open} />
           </Notice>
         </Column>

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { OrderState } from '../../domain/order/state';
 import { settlePin } from '../../domain/plans/place-pin';
-import type { ReviewItem } from '../../domain/plans/questions';
+import { questionsOf, type ReviewItem } from '../../domain/plans/questions';
 import { useEdit } from '../../hooks/order';
 import { Button } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
@@ -23,7 +23,10 @@ export function Questions({ state, items }: { state: OrderState; items: ReviewIt
     edit((latest) =>
       confirmed.flatMap(({ door, options }) => {
         const chosen = options[choices.get(door.id) ?? 0];
-        return chosen ? settlePin(latest, door.id, { ...chosen.hit, planId: chosen.plan.id }) : [];
+        // An answer that was given a moment ago may not have left the list yet.
+        return chosen && questionsOf(latest).has(door.id)
+          ? settlePin(latest, door.id, { ...chosen.hit, planId: chosen.plan.id })
+          : [];
       }),
     );
 

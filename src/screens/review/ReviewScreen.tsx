@@ -31,7 +31,7 @@ export function ReviewScreen({ state }: OrderScreenProps<'Review'>) {
     <Screen title={t('review.title')} subtitle={state.order.name}>
       <Tabs
         label={t('review.title')}
-        options={TABS.map((value) => ({ value, label: `${t(`review.tab.${value}`)} ${counts[value]}` }))}
+        options={TABS.map((value) => ({ value, label: `${t(`review.tab.${value}`)} (${counts[value]})` }))}
         value={tab}
         onChange={setTab}
       />

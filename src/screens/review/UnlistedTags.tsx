@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { OrderState } from '../../domain/order/state';
+import { listedFromPlan } from '../../domain/plans/size-check';
 import type { OpenTag } from '../../domain/plans/suggestions';
 import { Button } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
@@ -33,7 +34,10 @@ export function UnlistedTags({ state, tags }: { state: OrderState; tags: OpenTag
       {adding && (
         <AddDoorDialog
           state={state}
-          values={{ number: adding.number, ...adding.hit.size }}
+          values={{
+            number: adding.number,
+            ...(adding.hit.size && listedFromPlan(adding.hit.size, state.order.sizeBasis)),
+          }}
           onClose={() => setAdding(null)}
         />
       )}

@@ -1,13 +1,12 @@
 import { expect } from '@playwright/test';
 import { button, dialog, openView, pickFile } from './orders';
 
-/** From an order's screen, up to the start of reading. `file` is a path or `{ name, content }`. */
-export async function startPlanImport(page, file, { floor = 'Ground floor', version = 'A' } = {}) {
+/** From an order's screen, to the filled-in import dialog. `file` is a path or `{ name, content }`. */
+export async function labelPlan(page, file, { floor = 'Ground floor', version = 'A' } = {}) {
   await openView(page, 'Plans');
   await pickFile(page, button(page, 'Import plan'), file);
   await dialog(page).getByRole('textbox', { name: 'Floor' }).fill(floor);
   await dialog(page).getByRole('textbox', { name: 'Version' }).fill(version);
-  await button(dialog(page), 'Import').click();
 }
 
 /** A version's part of the Plans view. */
@@ -16,7 +15,8 @@ export const planVersion = (page, floor, version) =>
 
 /** Imports a PDF and ends in the Plans view. */
 export async function importPlan(page, file, { floor = 'Ground floor', version = 'A' } = {}) {
-  await startPlanImport(page, file, { floor, version });
+  await labelPlan(page, file, { floor, version });
+  await button(dialog(page), 'Import').click();
   await expect(planVersion(page, floor, version)).toContainText('placed');
   await expect(dialog(page)).toHaveCount(0);
 }

@@ -8,11 +8,12 @@ import { pinId, pinOwners, type Pin } from '../pin';
 import type { Place } from '../place-pin';
 import type { Plan } from '../plan';
 import type { Comparison } from './compare';
-import { carryPlace, isOn, isSamePlace, scannedSheets, type Reading, type SheetPair } from './pair-sheets';
+import { carryPlace, isSamePlace, type Reading, type SheetPair } from './pair-sheets';
 
 /** The step from one version of a floor to the next. */
 export interface Succession extends Comparison {
   oldPlans: Plan[];
+  newVersion: Reading[];
   /** The PDFs that take over now. Others of their version may have done so before. */
   arriving: Reading[];
 }
@@ -40,22 +41,16 @@ function carriedPin(
   return { planId: newPlanId, placed: sameTag && !placed.carried ? hit : { ...hit, carried: true } };
 }
 
-function carryPins(state: OrderState, { pairs, arriving }: Succession, oldPins: Pin[]): Edit[] {
-  const found = arriving.flatMap(({ plan, findings }) =>
+function carryPins(state: OrderState, { pairs, newVersion }: Succession, oldPins: Pin[]): Edit[] {
+  const found = newVersion.flatMap(({ plan, findings }) =>
     findings.matches.flatMap(([key, { hits }]) => hits.map((hit) => ({ key, place: { ...hit, planId: plan.id } }))),
   );
   const hitsByKey = groupBy(found, ({ key }) => key);
-  const scans = scannedSheets(arriving);
-  const ontoScans = pairs.filter(({ after }) => scans.some((scan) => isOn(after, scan)));
   return oldPins.flatMap((pin) => {
     const door = state.doors.get(pinOwners(pin.id).doorId);
     if (!door) return [];
     const hits = hitsByKey.get(normaliseNumber(door.number))?.map(({ place }) => place) ?? [];
-    // Nothing can be matched on a scan, so automatic pins go there as if they had been placed by hand.
-    const carried =
-      pin.placed === undefined && hits.length === 0
-        ? carriedPin(ontoScans, { id: pin.id, placed: pin.match?.hits[0] }, hits)
-        : carriedPin(pairs, pin, hits);
+    const carried = carriedPin(pairs, pin, hits);
     const planId = (carried ?? hits[0])?.planId;
     if (!planId || (!carried && !pin.dismissedSize)) return [];
     // What the user has already said on the new version stands.

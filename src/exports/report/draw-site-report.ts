@@ -1,7 +1,8 @@
 import type { PDFImage } from '@cantoo/pdf-lib';
+import { batches } from '../../domain/batches';
 import type { ReportPart } from '../../domain/report/site-report';
 import type { JobTools } from '../../jobs/tools';
-import type { Bytes } from '../../ports';
+import type { Bytes, LocalFile } from '../../ports';
 import { createDocument, type Edition } from '../pdf/document';
 import { partTitle } from '../pdf/part-title';
 import { words } from '../pdf/styles';
@@ -15,9 +16,11 @@ import { drawChapter, type Report } from './report';
 import { drawRow, type Anchor } from './rows';
 import { drawSummary, drawTitle } from './summary';
 
+const READ_AT_ONCE = 8;
+
 export interface ReportJob extends ReportPart, Edition {
   /** Exactly the pictures that this part shows: one that is embedded stays in the file, drawn or not. */
-  pictures: { name: string; uri: string }[];
+  pictures: LocalFile[];
 }
 
 function drawOpenIssues(report: Report): Reference[] {
@@ -68,7 +71,9 @@ function drawFooters({ flow: { pens }, order, date, wording: { t } }: Report, ti
 export async function drawSiteReport(tools: JobTools, job: ReportJob): Promise<Bytes> {
   const document = await createDocument(tools, job);
   const images = new Map<string, PDFImage>();
-  for (const { name, uri } of job.pictures) images.set(name, await document.pdf.embedJpg(await tools.readFile(uri)));
+  const embed = async ({ name, uri }: LocalFile) =>
+    images.set(name, await document.pdf.embedJpg(await tools.readFile(uri)));
+  for (const batch of batches(job.pictures, READ_AT_ONCE)) await Promise.all(batch.map(embed));
   const report = { ...job, ...document, images, flow: createFlow(document) };
   const title = partTitle(document.wording.t('pdf.siteReport'), job, document.wording);
 

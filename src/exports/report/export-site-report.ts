@@ -1,8 +1,7 @@
 import type { OrderState } from '../../domain/order/state';
 import { siteReportParts, type ReportOptions, type ReportPart } from '../../domain/report/site-report';
 import { chosenLabels } from '../../domain/report/surveyed-door';
-import { stopIfCancelled, type Task } from '../../domain/task';
-import { partOf } from '../../handover/part-of-task';
+import { partOf, stopIfCancelled, type Task } from '../../domain/task';
 import type { Wording } from '../../i18n/wording';
 import type { Bytes, LocalFile } from '../../ports';
 import type { Edition } from '../pdf/document';

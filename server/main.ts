@@ -42,7 +42,7 @@ async function serve(): Promise<void> {
 
   const sweepOnce = () => sweep(storage).catch((error: unknown) => logFailure('The sweep failed', error));
   let sweeping = sweepOnce();
-  const sweeps = setInterval(() => (sweeping = sweeping.then(sweepOnce)), SWEEP_EVERY_MS);
+  const sweeps = setInterval(() => void (sweeping = sweeping.then(sweepOnce)), SWEEP_EVERY_MS);
 
   await stopped;
   clearInterval(sweeps);

@@ -19,8 +19,8 @@ const CONTENT_SECURITY_POLICY = [
   "form-action 'none'",
 ].join('; ');
 
-function setHeaders(response: Response, path: string): void {
-  response.set({
+function setHeaders(response: Response, path: string): Response {
+  return response.set({
     'Cache-Control': HASHED.test(path) ? 'public, max-age=31536000, immutable' : 'no-cache',
     'Content-Security-Policy': CONTENT_SECURITY_POLICY,
     'Cross-Origin-Opener-Policy': 'same-origin',
@@ -32,8 +32,7 @@ export function webApp(root: string): Router {
   return Router()
     .use(express.static(root, { setHeaders, redirect: false }))
     .get('/*screen', (request, response, next) => {
-      if (extname(request.path) || !request.accepts('html')) return next();
-      setHeaders(response, 'index.html');
-      response.sendFile('index.html', { root });
+      if (extname(request.path) || !request.accepts('html')) next();
+      else setHeaders(response, 'index.html').sendFile('index.html', { root });
     });
 }

@@ -5,7 +5,7 @@ import type { Change } from '../domain/merge/change';
 import { changesFor, put, type Edit } from '../domain/merge/edit';
 import type { Order } from '../domain/order/order';
 import { withProjections, type OrderState } from '../domain/order/state';
-import { stopIfCancelled, unwatched, type Task } from '../domain/task';
+import { stopIfCancelled, unwatched } from '../domain/task';
 import type { Connection } from './database';
 import { refreshOrderList } from './order-list';
 import { orderQuery, stateInQueue } from './order-state';
@@ -78,12 +78,7 @@ export async function editOrder(
 }
 
 /** Merges another tablet's changes in one transaction: a union by id. No entity may span two parts. */
-export function receiveChanges(
-  store: Store,
-  orderId: string,
-  parts: Change[][],
-  task: Task = unwatched,
-): Promise<Written> {
+export function receiveChanges(store: Store, orderId: string, parts: Change[][], task = unwatched): Promise<Written> {
   return writeOrder(store, orderId, 'elsewhere', async (tx, before) => {
     const recorded: Recorded[] = [];
     for (const [index, part] of parts.entries()) {

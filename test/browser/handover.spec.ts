@@ -128,6 +128,8 @@ test('an order goes from the office to two tablets and comes back with one confl
   await text(page, '1 conflict waits for your choice').click();
   await expect(page.getByRole('group', { name: 'T-01, Width' })).toContainText('930 mm');
   await expectAccessible(page);
+  await button(page, 'Keep 930 mm (manual)').click();
+  await expect(button(page, 'Kept 930 mm (manual)')).toBeVisible();
   await button(page, 'Keep 885 mm (manual)').click();
   await button(page, 'Back to the order').click();
   await expect(doorRow(page, 'T-01')).toContainText('15 mm too narrow');

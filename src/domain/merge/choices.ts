@@ -4,8 +4,12 @@ import { attachmentsOf, requireDoor } from '../order/doors';
 import type { OrderState } from '../order/state';
 import { pinId } from '../plans/pin';
 import { followBuildUp } from './after-merge';
-import type { Conflict } from './change';
+import type { Conflict, EntityRef } from './change';
 import { put, remove, settle, type Edit } from './edit';
+
+export function isInOrder(state: OrderState, { kind, entityId }: EntityRef): boolean {
+  return kind === 'order' || state[`${kind}s`].has(entityId);
+}
 
 /** Settles a conflict with one of its values. */
 export function choose(state: OrderState, conflict: Conflict, value: unknown): Edit[] {

@@ -79,8 +79,10 @@ export function ClashCard({ state, doors }: { state: OrderState; doors: Door[] }
         <CardOption key={door.id}>
           <DoorFacts state={state} door={door} />
           <Row wrap>
-            <Button label={t('conflicts.join')} onPress={() => join(door)} />
-            {isAddedOnSite(door) && <Button label={t('conflicts.renumber')} onPress={() => setRenumbering(door)} />}
+            <Button grow label={t('conflicts.join')} onPress={() => join(door)} />
+            {isAddedOnSite(door) && (
+              <Button grow label={t('conflicts.renumber')} onPress={() => setRenumbering(door)} />
+            )}
           </Row>
         </CardOption>
       ))}

@@ -2,15 +2,14 @@ import { expect, test } from 'vitest';
 import { disputedOrder } from '../../../test/support/disputed-order';
 import { newTablet } from '../../../test/support/tablet';
 import { readOrder } from '../../data/order-state';
-import { wordingFor } from '../../i18n/wording';
 import { describeConflict } from './describe';
 
-test('every conflict is put into words that tell its values apart, in any language and unit', async () => {
+test('every conflict is put into words that tell its values apart, in both languages', async () => {
   const office = await newTablet({ now: () => 2 });
   const state = await readOrder(office.store, await disputedOrder(office, await newTablet({ now: () => 1 })));
   const inWords = (language) =>
     state.conflicts.map((conflict) => {
-      const { subject, label, options } = describeConflict(wordingFor(language, 'feetInches'), state, conflict);
+      const { subject, label, options } = describeConflict(language, state, conflict);
       expect(label).not.toBe(conflict.field);
       expect(options[0].text).not.toBe(options[1].text);
       return [subject, label, ...options.map(({ text }) => text)].join(' | ');

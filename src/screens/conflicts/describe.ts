@@ -3,6 +3,7 @@ import type { Conflict } from '../../domain/merge/change';
 import type { OrderState } from '../../domain/order/state';
 import { pinOwners } from '../../domain/plans/pin';
 import { floorId } from '../../domain/plans/plan';
+import type { Language } from '../../domain/settings';
 import { wordingFor, type Wording } from '../../i18n/wording';
 import { doorWords, otherWords, type Words } from './field-words';
 
@@ -21,7 +22,7 @@ function subjectOf({ t }: Wording, { plans }: OrderState, { kind, entityId }: Co
 }
 
 /** What a conflict is about, and each of its values, in words. */
-export function describeConflict({ language }: Wording, state: OrderState, conflict: Conflict) {
+export function describeConflict(language: Language, state: OrderState, conflict: Conflict) {
   // Rounded to feet and inches, two different values could read the same.
   const wording = wordingFor(language, 'mm');
   const { kind, field, options } = conflict;
@@ -36,7 +37,7 @@ export function describeConflict({ language }: Wording, state: OrderState, confl
     label,
     options: options.map(({ value, at }, index) => {
       const text = value === undefined ? cleared : say(value, options.at(index - 1)?.value);
-      return { value, at, text: text || wording.t('conflicts.nothing') };
+      return { value, at, text: ['', '–'].includes(text) ? wording.t('conflicts.nothing') : text };
     }),
   };
 }

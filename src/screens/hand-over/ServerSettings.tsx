@@ -61,9 +61,9 @@ export function ServerSettings() {
       />
       {test.isSuccess && <Notice tone="ok" title={t('handover.reachable')} />}
       <FailureNotice error={test.error} />
-      <Row wrap justify="flex-end">
-        <Button label={t('handover.test')} busy={test.isPending} onPress={startTest} />
-        <Button label={t('handover.saveAddress')} disabled={!form.formState.isDirty} onPress={save} />
+      <Row wrap>
+        <Button grow label={t('handover.test')} busy={test.isPending} onPress={startTest} />
+        <Button grow label={t('handover.saveAddress')} disabled={!form.formState.isDirty} onPress={save} />
       </Row>
     </Section>
   );

@@ -4,7 +4,7 @@ import { measured } from '../../../test/support/tablet';
 import { listedDoorId } from '../doors/number';
 import { put } from '../merge/edit';
 import { withProjections } from '../order/state';
-import { photosIn, siteReportParts } from './site-report';
+import { siteReportParts } from './site-report';
 
 const ALL = { floors: null, includeGeneral: true };
 const photo = { file: `${'a'.repeat(64)}.jpg`, widthPx: 4, heightPx: 3 };
@@ -25,6 +25,7 @@ function stateWith(...edits) {
   return withProjections(null, [order, ...edits.flat()].map(project), 1);
 }
 
+const photosIn = (entries) => entries.flatMap(({ attachments }) => attachments);
 const numbersOf = (mentions) => mentions.map(({ door }) => door.number);
 const sectionsOf = ({ entries }) => entries.map(({ surveyed }) => surveyed?.door.number ?? 'general');
 

@@ -1,4 +1,5 @@
 import type { Attachment } from '../attachments/attachment';
+import { batches } from '../batches';
 import { isAddedOnSite, reportDotOf, type Door } from '../doors/door';
 import { DOOR_FILTERS } from '../doors/filters';
 import { assess } from '../measuring/assessment';
@@ -17,7 +18,7 @@ import {
   type Tally,
 } from './surveyed-door';
 
-export const MOST_PHOTOS_IN_A_PART = 1000;
+const MOST_PHOTOS_IN_A_PART = 1000;
 
 /** Each door brings a picture of the plan. */
 const MOST_DOORS_IN_A_PART = 1000;
@@ -51,10 +52,10 @@ export interface ReportPart extends PartNumber {
 }
 
 const flagsIssue = ({ door }: SurveyedDoor) => reportDotOf(door) === 'issue';
-const photoCount = ({ photo }: Attachment) => Number(Boolean(photo));
+const isPhoto = ({ photo }: Attachment) => photo;
 
-export function photosIn(entries: Entry[]): NonNullable<Attachment['photo']>[] {
-  return entries.flatMap(({ attachments }) => attachments.flatMap(({ photo }) => photo ?? []));
+export function photoCount({ attachments }: Entry): number {
+  return attachments.filter(isPhoto).length;
 }
 
 /** What somebody has to act on, gravest first. Doors that simply wait for their turn are only counted. */
@@ -82,7 +83,7 @@ function isSettled({ door }: SurveyedDoor, order: Order): boolean {
 function entriesFor(state: OrderState, surveyed: SurveyedDoor | null): Entry[] {
   const shown = attachmentsOf(state, surveyed?.door.id ?? null).filter(({ inReport }) => inReport);
   if (shown.length === 0) return surveyed?.door.reported ? [{ surveyed, attachments: [] }] : [];
-  return inParts(shown, [[photoCount, MOST_PHOTOS_IN_A_PART]]).map((attachments) => ({ surveyed, attachments }));
+  return batches(shown, MOST_PHOTOS_IN_A_PART).map((attachments) => ({ surveyed, attachments }));
 }
 
 /** All that the site report holds. What is not in here reaches neither a page nor the file. */
@@ -96,12 +97,15 @@ export function siteReportParts(state: OrderState, options: ReportOptions): Repo
   const entries = [...open, ...others, ...(options.includeGeneral ? [null] : [])].flatMap((of) =>
     entriesFor(state, of),
   );
-  const [first = [], ...further] = inParts(entries, [
-    [(entry) => photosIn([entry]).length, MOST_PHOTOS_IN_A_PART],
-    [(entry) => Number(entry.surveyed !== null), MOST_DOORS_IN_A_PART],
-  ]);
+  const [first = [], ...further] = inParts(
+    entries,
+    { weigh: photoCount, most: MOST_PHOTOS_IN_A_PART },
+    { weigh: ({ surveyed }) => (surveyed ? 1 : 0), most: MOST_DOORS_IN_A_PART },
+  );
   const parts = [first, ...further];
-  const partOf = new Map(parts.flatMap((part, i) => part.map(({ surveyed }) => [surveyed, i + 1] as const)).reverse());
+  const partOf = new Map<Entry['surveyed'], number>();
+  for (const [index, part] of parts.entries())
+    for (const { surveyed } of part) if (!partOf.has(surveyed)) partOf.set(surveyed, index + 1);
   const mention = (surveyed: SurveyedDoor): Mention => ({ ...surveyed, part: partOf.get(surveyed) });
 
   const pinnedOn = new Set(doors.map(({ pin }) => pin?.planId));
@@ -110,7 +114,7 @@ export function siteReportParts(state: OrderState, options: ReportOptions): Repo
     order,
     wholeOrder: options.floors === null,
     total: tallyOf(doors, order),
-    floors: floors.map((floor) => ({ label: floor.label, ...tallyOf(floor.doors, order) })),
+    floors: floors.map(({ label, tally }) => ({ label, ...tally })),
     plans: currentPlans(state).filter(isUsed),
     openCount: open.size,
   };

@@ -1,4 +1,4 @@
-import { changedFields, type Door, type NominalField } from '../doors/door';
+import { changedFields, nominalOf, type Door, type NominalField } from '../doors/door';
 import { naturalKey, sortByKey } from '../doors/number';
 import { groupBy } from '../group-by';
 import { assess, type DoorStatus } from '../measuring/assessment';
@@ -29,6 +29,7 @@ export interface SurveyedFloor {
   /** Empty for the doors that neither the list nor a plan puts on a floor. */
   label: string;
   doors: SurveyedDoor[];
+  tally: Tally;
 }
 
 /** The ids of the chosen floors, or null for the whole order. */
@@ -52,7 +53,7 @@ export const surveyedFloors = memoize((state: OrderState): SurveyedFloor[] => {
   }));
   const floors = Array.from(
     groupBy(surveyed, ({ floor }) => floorId(floor)),
-    ([id, doors]) => ({ id, label: id && doors[0].floor, doors }),
+    ([id, doors]) => ({ id, label: id && doors[0].floor, doors, tally: tallyOf(doors, state.order) }),
   );
   return sortByKey(floors, ({ id }) => (id ? naturalKey(id) : '\uFFFF'));
 });
@@ -68,6 +69,7 @@ export function chosenLabels(state: OrderState, choice: FloorChoice): string[] {
 
 /** The changes that make it another door to build. A build-up is often set for a whole floor, and would mark them all. */
 export function orderedChanges(door: Door): NominalField[] {
+  if (nominalOf(door) === door.original.nominal) return [];
   return changedFields(door).filter((field) => !['buildUpMm', 'floor', 'room'].includes(field));
 }
 

@@ -93,7 +93,7 @@ test.each(
 
   const { tablet, file } = await exported([listedDoor('T-1', sized(860))], [['EG', bytes, pins]]);
 
-  const after = await renderedPage(tablet, file, 1);
+  const after = await renderedPage(tablet, file, 1, 2);
   const red = after.find(STATUS_MARKS.error.fill);
   expect(after.widthPt).toBeCloseTo(before.widthPt);
   expect(centreOf(after.find(DOOR))).toSatisfy(isAt(door));
@@ -146,7 +146,7 @@ test('the route is drawn only if wanted, and a chosen floor brings only its own 
   ];
   const more = [put('floor', 'eg', { route: ['T-2', 'T-1'].map(listedDoorId) })];
   const hasLine = async ({ tablet, file }) =>
-    (await renderedPage(tablet, file, 1)).find(ROUTE_COLOUR).some(isAt({ x: 421, y: 297.5 }));
+    (await renderedPage(tablet, file, 1, 2)).find(ROUTE_COLOUR).some(isAt({ x: 421, y: 297.5 }));
 
   const plain = await exported(doors, plans, { more });
   const routed = await exported(doors, plans, { more, includeRoute: true, floors: ['eg'] });

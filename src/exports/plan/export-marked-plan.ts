@@ -30,7 +30,7 @@ export async function exportMarkedPlan(
       order,
       title: wording.t('pdf.markedPlan'),
       floors: chosenLabels(state, options.floors),
-      parts: inParts(located, [[({ size }) => size, MAX_PLAN_BYTES]]),
+      parts: inParts(located, { weigh: ({ size }) => size, most: MAX_PLAN_BYTES }),
       draw(plans, edition, { report }) {
         report({ fraction: 0.5 });
         return services.background.drawMarkedPlan({ order, plans, ...edition });

@@ -54,7 +54,7 @@ function drawPhotos(report: Report, attachments: Attachment[]): void {
       return { ...attachment, number: index + 1, slot, width: widthPx * scale, height: heightPx * scale };
     });
 
-  for (const row of inParts(slots, [[({ slot }) => slot, slotWidth(1) + 0.01]])) {
+  for (const row of inParts(slots, { weigh: ({ slot }) => slot, most: slotWidth(1) + 0.01 })) {
     const rowHeight = Math.max(...row.map(({ height }) => height));
     flow.need(rowHeight + 36);
     flow.y += 4 + rowHeight;

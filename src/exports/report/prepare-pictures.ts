@@ -1,7 +1,7 @@
 import PQueue from 'p-queue';
 import { sortByKey } from '../../domain/doors/number';
 import { cropOf, printNameOf } from '../../domain/report/pictures';
-import { photosIn, type ReportPart } from '../../domain/report/site-report';
+import type { ReportPart } from '../../domain/report/site-report';
 import { stopIfCancelled, type Task } from '../../domain/task';
 import type { Wording } from '../../i18n/wording';
 import type { Bytes, LocalFile } from '../../ports';
@@ -26,11 +26,13 @@ function recipesFor({ background, planRenderer }: PdfServices, { entries, plans 
       original: plan.file,
       make: (uri) => planRenderer.render({ uri, page, region, widthPx: CROP_WIDTH_PX, format: 'jpeg' }),
     }));
-  const photos = photosIn(entries).map(({ file }) => ({
-    name: printNameOf(file),
-    original: file,
-    make: background.printPhoto,
-  }));
+  const photos = entries
+    .flatMap(({ attachments }) => attachments.flatMap(({ photo }) => photo ?? []))
+    .map(({ file }) => ({
+      name: printNameOf(file),
+      original: file,
+      make: background.printPhoto,
+    }));
   // Loading a sheet is the dear part of a crop, so each sheet's crops come together.
   const recipes = [...sortByKey(crops, ({ name }) => name), ...photos];
   return [...new Map(recipes.map((recipe) => [recipe.name, recipe])).values()];

@@ -1,4 +1,4 @@
-import { photosIn, siteReportParts } from '../../domain/report/site-report';
+import { photoCount, siteReportParts } from '../../domain/report/site-report';
 import type { Task } from '../../domain/task';
 import { exportSiteReport } from '../../exports/report/export-site-report';
 import { useServices } from '../../hooks/services';
@@ -40,7 +40,7 @@ export function ReportExport(props: OutputProps) {
         counts={[
           ['openIssues', parts.flatMap(({ open }) => open).length],
           ['reported', entries.filter(({ surveyed }) => surveyed).length],
-          ['photos', photosIn(entries).length],
+          ['photos', entries.reduce((sum, entry) => sum + photoCount(entry), 0)],
           ['files', parts.length],
         ]}
         notice={

@@ -9,13 +9,15 @@ interface Memo<Result> {
  */
 export function memoize<Args extends object[], Result>(compute: (...args: Args) => Result): (...args: Args) => Result {
   const root: Memo<Result> = {};
+  // `map` and `filter` pass an index after the declared arguments.
+  const arity = compute.length;
   return (...args) => {
     let memo = root;
-    // `map` and `filter` pass an index after the declared arguments.
-    for (const arg of args.slice(0, compute.length)) {
-      const next = (memo.next ??= new WeakMap<object, Memo<Result>>());
-      memo = next.get(arg) ?? {};
-      next.set(arg, memo);
+    for (let i = 0; i < arity; i++) {
+      const arg = args[i] ?? root;
+      let inner = memo.next?.get(arg);
+      if (!inner) (memo.next ??= new WeakMap()).set(arg, (inner = {}));
+      memo = inner;
     }
     return (memo.known ??= { result: compute(...args) }).result;
   };

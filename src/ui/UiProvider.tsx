@@ -4,7 +4,8 @@ import { IBMPlexSans_600SemiBold } from '@expo-google-fonts/ibm-plex-sans/600Sem
 import Glyph from '@expo/vector-icons/MaterialCommunityIcons';
 import { useFonts } from 'expo-font';
 import { StatusBar } from 'expo-status-bar';
-import type { ReactNode } from 'react';
+import { useSyncExternalStore, type ReactNode } from 'react';
+import { Appearance } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { MD3DarkTheme, MD3LightTheme, PaperProvider, Portal, type MD3Theme } from 'react-native-paper';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
@@ -12,7 +13,7 @@ import { ConfirmProvider } from './confirm';
 import { Layer, LayersProvider } from './layers';
 import { palettes, type Palette } from './palettes';
 import { TaskProvider } from './tasks';
-import { fonts, useScheme } from './theme';
+import { fonts, SchemeContext } from './theme';
 import { ToastProvider } from './toast';
 
 const FONT_FILES = {
@@ -32,25 +33,34 @@ const PAPER_THEMES = {
   dark: paperTheme(MD3DarkTheme, palettes.dark),
 };
 
+function onSchemeChange(listener: () => void): () => void {
+  const subscription = Appearance.addChangeListener(listener);
+  return () => subscription.remove();
+}
+
 /** Fonts, theme, toasts, questions and progress: all that the controls in this folder need above them. */
 export function UiProvider({ children }: { children: ReactNode }) {
-  const scheme = useScheme();
+  const scheme = useSyncExternalStore(onSchemeChange, () =>
+    Appearance.getColorScheme() === 'dark' ? 'dark' : 'light',
+  );
   const [fontsLoaded, fontFailure] = useFonts(FONT_FILES);
   return (
-    <GestureHandlerRootView style={{ flex: 1, backgroundColor: palettes[scheme].paper }}>
-      <StatusBar />
-      <SafeAreaProvider>
-        <LayersProvider>
-          <ToastProvider>
-            <PaperProvider theme={PAPER_THEMES[scheme]}>
-              <ConfirmProvider>
-                <TaskProvider>{(fontsLoaded || fontFailure !== null) && children}</TaskProvider>
-              </ConfirmProvider>
-            </PaperProvider>
-          </ToastProvider>
-        </LayersProvider>
-      </SafeAreaProvider>
-    </GestureHandlerRootView>
+    <SchemeContext value={scheme}>
+      <GestureHandlerRootView style={{ flex: 1, backgroundColor: palettes[scheme].paper }}>
+        <StatusBar />
+        <SafeAreaProvider>
+          <LayersProvider>
+            <ToastProvider>
+              <PaperProvider theme={PAPER_THEMES[scheme]}>
+                <ConfirmProvider>
+                  <TaskProvider>{(fontsLoaded || fontFailure !== null) && children}</TaskProvider>
+                </ConfirmProvider>
+              </PaperProvider>
+            </ToastProvider>
+          </LayersProvider>
+        </SafeAreaProvider>
+      </GestureHandlerRootView>
+    </SchemeContext>
   );
 }
 

@@ -1,4 +1,5 @@
-import { StyleSheet, useColorScheme, useWindowDimensions } from 'react-native';
+import { createContext, use } from 'react';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { palettes, type Palette } from './palettes';
 
 export { palettes, type Colour } from './palettes';
@@ -13,8 +14,11 @@ export const READING_WIDTH = 760;
 
 export const fonts = { regular: 'PlexSans', strong: 'PlexSansSemiBold', mono: 'PlexMonoMedium' };
 
+/** Read once at the root: in a browser, a component that renders while the scheme changes would miss it. */
+export const SchemeContext = createContext<keyof typeof palettes>('light');
+
 export function useScheme(): keyof typeof palettes {
-  return useColorScheme() === 'dark' ? 'dark' : 'light';
+  return use(SchemeContext);
 }
 
 export function usePalette(): Palette {

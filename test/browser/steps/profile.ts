@@ -1,8 +1,8 @@
 /** A browser on a profile that lasts for the test, so that it can be closed or killed and started again. */
-export async function startBrowser(playwright, info, options = {}) {
+export async function startBrowser(playwright, info, { profile = 'profile', ...options } = {}) {
   const { launchOptions, baseURL, viewport, hasTouch, locale, serviceWorkers } = info.project.use;
   const settings = { ...launchOptions, baseURL, viewport, hasTouch, locale, serviceWorkers, ...options };
-  const context = await playwright.chromium.launchPersistentContext(info.outputPath('profile'), settings);
+  const context = await playwright.chromium.launchPersistentContext(info.outputPath(profile), settings);
   const { processInfo } = await (await context.browser().newBrowserCDPSession()).send('SystemInfo.getProcessInfo');
 
   /** Ends all of its processes at once, with no chance to write anything more. */

@@ -17,7 +17,8 @@ function contentOf({ node, doc }: pdf.PDFPage): pdf.PDFStream {
   const contents = node.Contents();
   const streams = (contents instanceof pdf.PDFArray ? contents.asArray() : [contents])
     .map((entry) => doc.context.lookup(entry))
-    .filter((stream) => stream instanceof pdf.PDFRawStream);
+    .filter((stream) => stream instanceof pdf.PDFRawStream)
+    .filter((stream) => stream.getContentsSize() > 0);
   if (streams[0] && streams.length === 1) return streams[0].clone();
   const pieces = streams.flatMap((stream) => [pdf.decodePDFRawStream(stream).decode(), pdf.typedArrayFor('\n')]);
   return doc.context.flateStream(pdf.mergeUint8Arrays(pieces));

@@ -13,7 +13,7 @@ const [MARGIN, SYMBOL, LINE, GAP] = [14, 10, 15, 16];
 
 export interface LegendItem {
   text: string;
-  drawSymbol: (pen: Pen, corner: Point) => void;
+  drawSymbol?: (pen: Pen, corner: Point) => void;
 }
 
 export function legendItems(
@@ -53,7 +53,7 @@ export function drawLegend(pen: Pen, sheet: Extent, items: LegendItem[], fields:
     const label = words(text, 'small', INKS.ink);
     const width = SYMBOL + 4 + pen.type.widthOf(text, label);
     if (x + width > sheet.width - MARGIN) [x, y] = [MARGIN, y + LINE];
-    drawSymbol(pen, { x, y });
+    drawSymbol?.(pen, { x, y });
     pen.text(label, { x: x + SYMBOL + 4, y });
     x += width + GAP;
   }

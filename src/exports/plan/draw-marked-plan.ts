@@ -17,6 +17,7 @@ import { transformedBounds } from './sheet-space';
 export interface PlanJob extends Edition, PartNumber {
   order: Order;
   plans: (MarkedPlan & { uri: string })[];
+  unplaced: number;
 }
 
 /**
@@ -60,6 +61,7 @@ export async function drawMarkedPlan(tools: JobTools, job: PlanJob): Promise<Byt
 
       const hasRoute = sheet.doors.some(({ stop }) => stop);
       const items = legendItems(tallyOf(sheet.doors, order), order.thresholds, hasRoute, wording);
+      if (job.unplaced > 0) items.push({ text: t('exports.unplaced', { count: job.unplaced }) });
       const strip = drawLegend(pen, extent, items, titleFields(marked, sheet));
       const paper = transformedBounds(toPage, { x: 0, y: 0, width: extent.width, height: extent.height + strip });
       page.node.set(PDFName.MediaBox, pdf.context.obj(paper));

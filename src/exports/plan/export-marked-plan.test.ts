@@ -75,6 +75,7 @@ test.each(
     'cropped past its edge': { CropBox: [-200, 100, 2000, 2000] },
     'offset and turned': { MediaBox: [420, 300, -420, -300], Rotate: 270 },
     'sized and turned by its parent': { change: inheritGeometry },
+    'that states no size': { MediaBox: [0, 0, 0, 0] },
     'owner-locked': { change: (pdf) => pdf.encrypt({ ownerPassword: 'secret', userPassword: '' }) },
     'with a q left open': { contents: [`${DRAW_DOOR} 0.6 0 0 0.6 90 90 cm q 0 0 1 1 re W n q`] },
     'with a Q too many, in several streams': { contents: ['1 0 1 rg 300 200 10', '10 re f Q Q 2 0 0 2 0 0 cm'] },
@@ -130,6 +131,7 @@ test('labels say what is the matter with a door, and the file names nobody', asy
     '\uFFFD-3 Nicht zugänglich',
     'T-4 ? Breite 900 mm → 1010 mm',
     'T-5 Konflikt',
+    '1 Tür ist in keinem Plan',
     'Rev C',
   ])
     expect(text).toContain(squeezed(label));

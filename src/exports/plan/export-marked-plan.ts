@@ -1,7 +1,7 @@
 import { requireFile } from '../../data/order-files';
 import type { OrderState } from '../../domain/order/state';
 import { MAX_PLAN_BYTES } from '../../domain/plans/plan';
-import { markedPlans, type PlanOptions } from '../../domain/report/marked-plan';
+import { markedPlans, unplacedCount, type PlanOptions } from '../../domain/report/marked-plan';
 import { inParts } from '../../domain/report/parts';
 import { chosenLabels } from '../../domain/report/surveyed-door';
 import type { Task } from '../../domain/task';
@@ -18,6 +18,7 @@ export async function exportMarkedPlan(
   task: Task,
 ): Promise<LocalFile[]> {
   const { order } = state;
+  const unplaced = unplacedCount(state, options.floors);
   const located = await Promise.all(
     markedPlans(state, options).map(async (marked) => ({
       ...marked,
@@ -33,7 +34,7 @@ export async function exportMarkedPlan(
       parts: inParts(located, { weigh: ({ size }) => size, most: MAX_PLAN_BYTES }),
       draw(plans, edition, { report }) {
         report({ fraction: 0.5 });
-        return services.background.drawMarkedPlan({ order, plans, ...edition });
+        return services.background.drawMarkedPlan({ order, plans, unplaced, ...edition });
       },
     },
     wording,

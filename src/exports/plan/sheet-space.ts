@@ -1,4 +1,4 @@
-import type { PDFPage } from '@cantoo/pdf-lib';
+import { PDFArray, PDFName, type PDFPage } from '@cantoo/pdf-lib';
 import { transform, type Matrix } from '../../domain/plans/geometry';
 import type { Box, Extent } from '../../domain/report/place-labels';
 
@@ -12,9 +12,18 @@ export interface SheetSpace extends Extent {
   toPage: Matrix;
 }
 
+/** What viewers take for a page that states no size. */
+const US_LETTER = { x: 0, y: 0, width: 612, height: 792 };
+
+function boxOf({ node, doc }: PDFPage, key: PDFName): Box | null {
+  const box = doc.context.lookupMaybe(node.getInheritableAttribute(key), PDFArray)?.asRectangle();
+  return box && box.width * box.height > 0 ? box : null;
+}
+
 /** Viewers show what the crop box and the media box have in common. */
 function visibleBounds(page: PDFPage): Bounds {
-  const boxes = [page.getMediaBox(), page.getCropBox()].filter(({ width, height }) => width > 0 && height > 0);
+  const media = boxOf(page, PDFName.MediaBox) ?? US_LETTER;
+  const boxes = [media, boxOf(page, PDFName.CropBox) ?? media];
   return [
     Math.max(...boxes.map(({ x }) => x)),
     Math.max(...boxes.map(({ y }) => y)),

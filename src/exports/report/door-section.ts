@@ -1,7 +1,7 @@
+import type { Attachment } from '../../domain/attachments/attachment';
 import { nominalOf, reportDotOf, type NominalField } from '../../domain/doors/door';
 import { assess } from '../../domain/measuring/assessment';
 import { cropOf, CROP_ASPECT } from '../../domain/report/pictures';
-import type { Attachment } from '../../domain/attachments/attachment';
 import type { SurveyedDoor } from '../../domain/report/surveyed-door';
 import { stateRemarks } from '../pdf/remarks';
 import { caption, FRAME, HAIRLINE, INKS, TYPE, words } from '../pdf/styles';
@@ -18,11 +18,13 @@ const CROP_HEIGHT = CROP_WIDTH / CROP_ASPECT;
 /** A door's heading, facts, sizes and plan stay together. */
 export const SECTION_HEAD_HEIGHT = CROP_HEIGHT + 120;
 
-function drawHeading({ flow, order, wording }: Report, { door }: SurveyedDoor): Anchor {
+function drawHeading({ flow, order, wording }: Report, { door, inConflict }: SurveyedDoor): Anchor {
   const assessment = assess(door, order);
   const { status } = assessment;
   const dot = reportDotOf(door);
-  const state = words(wording.status(assessment), 'strong', status === 'unmeasured' ? INKS.muted : INKS[status]);
+  const state = inConflict
+    ? words(`${wording.status(assessment)}, ${wording.t('door.conflict')}`, 'strong', INKS.error)
+    : words(wording.status(assessment), 'strong', status === 'unmeasured' ? INKS.muted : INKS[status]);
   const cells = [
     { width: 24, content: [] },
     { width: 220, content: [words(door.number, 'largeFigure')] },

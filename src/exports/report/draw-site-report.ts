@@ -44,10 +44,10 @@ function drawDoors(report: Report): Map<string, Anchor> {
 }
 
 function drawGeneral(report: Report): void {
-  const general = report.entries.find(({ surveyed }) => !surveyed);
-  if (!general) return;
+  const general = report.entries.flatMap(({ surveyed, attachments }) => (surveyed ? [] : attachments));
+  if (general.length === 0) return;
   drawChapter(report, report.wording.t('pdf.general'), 260);
-  drawAttachments(report, general.attachments);
+  drawAttachments(report, general);
 }
 
 function drawSettled(report: Report): Reference[] {

@@ -1,10 +1,10 @@
+import { degrees, PDFDocument, rgb } from '@cantoo/pdf-lib';
 import { randomBytes } from 'node:crypto';
 import sharp from 'sharp';
 import { expect, test } from 'vitest';
 import { embeddedColours, embeddedImages, pageTexts, renderedPage, squeezed } from '../../../test/support/pdfs';
 import { listedDoor, pinnedPlan, sized } from '../../../test/support/surveys';
 import { measured, newOrder, newTablet } from '../../../test/support/tablet';
-import { PDFDocument, degrees, rgb } from '@cantoo/pdf-lib';
 import { addFile } from '../../data/order-files';
 import { editOrder } from '../../data/write-order';
 import { listedDoorId } from '../../domain/doors/number';
@@ -94,6 +94,7 @@ test('the report runs from summary to signatures, with each door’s values, its
     }),
     listedDoor('T-2', { ...sized(860), reported: true, reportText: 'Lintel sags' }),
     listedDoor('T-3', { obstacle: 'notAccessible' }),
+    { ...listedDoor('T-2'), entityId: 'added elsewhere' },
     ...(await pinnedPlan(tablet, orderId, 'EG', await plan.save(), { 'T-2': { x: 0.1, y: 0.25, ask: true } })),
     await photo('T-2', GREEN, { text: 'Hinge side', marks }),
     note(null, 'Enter by gate 2'),
@@ -104,7 +105,7 @@ test('the report runs from summary to signatures, with each door’s values, its
       'Site report',
       'Town hall',
       'Summary',
-      '2 of 3',
+      '2 of 4',
       'Open issues',
       'T-2',
       '860 × 2100 mm',
@@ -112,7 +113,7 @@ test('the report runs from summary to signatures, with each door’s values, its
       'T-3',
       'Not accessible',
     ],
-    ...['Reported doors', 'T-2 Error', 'not confirmed', 'Width 900 mm 860 mm', 'Lintel sags', 'Hinge side'],
+    ...['Reported doors', 'T-2 Error, Conflict', 'not confirmed', 'Width 900 mm 860 mm', 'Lintel sags', 'Hinge side'],
     ...['T-1 Warning, accepted', '900 mm → 1010 mm', '2180 − 80 = 2100', 'Reason: Wider trim'],
     ...['Enter by gate 2', 'Changes and accepted deviations', 'Plan versions', 'EG Rev C A-101.pdf', 'Signatures'],
   ]);

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import type { OrderState } from '../../domain/order/state';
 import type { PlanOptions } from '../../domain/report/marked-plan';
 import type { ReportOptions } from '../../domain/report/site-report';
@@ -49,9 +50,9 @@ export function FloorsOption({ state, options, onChange }: OutputProps) {
         onChange={(whole) => choose(whole ? null : (chosen ?? []))}
       />
       {chosen && (
-        <Row wrap role="group" aria-label={t('exports.chosenFloors')} style={{ rowGap: 0 }}>
+        <Row wrap role="group" aria-label={t('exports.chosenFloors')} style={styles.floors}>
           {all.map(({ id, label, doors }) => (
-            <Column key={id} style={{ width: 146 }}>
+            <Column key={id} style={styles.floor}>
               <Toggle
                 label={label || t('pdf.noFloor')}
                 detail={t('door.count', { count: doors.length })}
@@ -65,3 +66,6 @@ export function FloorsOption({ state, options, onChange }: OutputProps) {
     </Column>
   );
 }
+
+// Two floors fit across the smallest phone.
+const styles = StyleSheet.create({ floors: { rowGap: 0 }, floor: { width: 146 } });

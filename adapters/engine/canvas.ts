@@ -23,7 +23,8 @@ export function canvasImages(readFile: EngineHost['readFile']): Pick<EngineHost,
       const scale = Math.min(1, maxPx / Math.max(photo.width, photo.height));
       const canvas = new OffscreenCanvas(Math.ceil(photo.width * scale), Math.ceil(photo.height * scale));
       const context = canvas.getContext('2d', IN_MEMORY);
-      if (context) context.imageSmoothingQuality = 'high';
+      // Down to a half, the quick filter already takes in every pixel.
+      if (context && scale < 0.5) context.imageSmoothingQuality = 'high';
       context?.drawImage(photo, 0, 0, canvas.width, canvas.height);
       photo.close();
       return encodeCanvas(canvas, 'image/jpeg', quality);

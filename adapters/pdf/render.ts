@@ -10,10 +10,10 @@ const FPDF_ANNOT = 0x01;
 const FPDF_REVERSE_BYTE_ORDER = 0x10;
 const WHITE = 0xffffffff;
 
-/** Turns black into the tint and leaves white as it is. */
+/** Turns black into the tint and leaves white as it is. Greys are darkened, or fine lines would fade away. */
 function applyTint(rgba: Pixels['rgba'], [red, green, blue]: Rgb): void {
   const shades = Uint32Array.from({ length: 256 }, (_, light) => {
-    const mix = (channel: number) => channel + ((255 - channel) * light) / 255;
+    const mix = (channel: number) => channel + (255 - channel) * (light / 255) ** 2;
     return mix(red) | (mix(green) << 8) | (mix(blue) << 16) | (0xff << 24);
   });
   const pixels = new Uint32Array(rgba.buffer, rgba.byteOffset, rgba.length / 4);

@@ -7,6 +7,7 @@ import { importList, listOf } from './steps/lists';
 import { button, createOrder, select, text } from './steps/orders';
 import { importPlan } from './steps/plans';
 import { openDoor, typeValue } from './steps/position';
+import { startBrowser } from './steps/profile';
 import {
   dragFingers,
   dragMouse,
@@ -63,10 +64,9 @@ async function expectAccessible(page) {
   expect(violations.filter(({ impact }) => ['serious', 'critical'].includes(impact))).toEqual([]);
 }
 
-test('Acceptance check 4: Manual placement', { tag: '@phone' }, async ({ playwright, launchOptions }, info) => {
-  const start = () => playwright.chromium.launchPersistentContext(info.outputPath('profile'), launchOptions);
+test('Acceptance check 4: Manual placement', { tag: '@phone' }, async ({ playwright }, info) => {
   const spot = { x: 0.7, y: 0.3 };
-  let page = await (await start()).newPage();
+  const { page, kill } = await startBrowser(playwright, info);
   await createOrder(page);
   await importList(page, listOf(18));
   await importPlan(page, await scan());
@@ -76,12 +76,12 @@ test('Acceptance check 4: Manual placement', { tag: '@phone' }, async ({ playwri
   await expectPinAt(page, 'T-04', spot);
   await expect(button(page, 'Place T-04')).toBeHidden();
   const address = page.url();
-  await page.context().close();
+  await kill();
 
-  page = await (await start()).newPage();
-  await page.goto(address);
-  await expectPinAt(page, 'T-04', spot);
-  await page.context().close();
+  const restarted = await startBrowser(playwright, info);
+  await restarted.page.goto(address);
+  await expectPinAt(restarted.page, 'T-04', spot);
+  await restarted.context.close();
 });
 
 test('every way of zooming and panning keeps the pins on their tags, and an A0 sheet is sharp at 16×', async ({

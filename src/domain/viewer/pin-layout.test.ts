@@ -25,6 +25,12 @@ test('close neighbours share the room above and below, and the selected door com
   expect(labelSides([pinAt(0, 0), pinAt(20, 0), pinAt(40, 0, true)], leaderDp(0.1))).toEqual(['below', null, 'above']);
 });
 
+test('a crowd is all dots until the zoom makes room for its labels', () => {
+  const row = (apartDp) => Array.from({ length: 100 }, (_, index) => pinAt(index * apartDp, 0, index === 7));
+  expect(labelSides(row(10), leaderDp(0.1)).filter(Boolean)).toHaveLength(1);
+  expect(labelSides(row(90), leaderDp(0.9)).filter(Boolean)).toHaveLength(100);
+});
+
 test('a tap beside a pin means it, and a tap between two means neither', () => {
   const pins = [pinAt(100, 100), pinAt(130, 100)];
   expect(pinNear(pins, { left: 108, top: 100 })).toBe(pins[0]);

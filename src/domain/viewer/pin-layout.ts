@@ -9,6 +9,10 @@ const LONGEST_LEADER_DP = 96;
 const GAP_DP = 2;
 const CELL_DP = 64;
 
+/** In a crowd, the few labels that fit would hide the plan and seem to name every dot beside them. */
+const CROWD_FROM = 50;
+const LEAST_LABELLED = 0.4;
+
 /** Half of a touch target. */
 const REACH_DP = 24;
 const CLEAR_LEAD_DP = 8;
@@ -69,12 +73,14 @@ export function labelSides(pins: readonly Unlaid[], leader: number): Side[] {
     take(labelBox(pin, null, leader));
     if (pin.selected) take(labelBox(pin, 'above', leader));
   }
-  return pins.map((pin) => {
+  const sides = pins.map((pin): Side => {
     if (pin.selected) return 'above';
     const side = (['above', 'below'] as const).find((tried) => isFree(labelBox(pin, tried, leader))) ?? null;
     if (side) take(labelBox(pin, side, leader));
     return side;
   });
+  const isCrowd = pins.length >= CROWD_FROM && sides.filter(Boolean).length < pins.length * LEAST_LABELLED;
+  return isCrowd ? pins.map((pin) => (pin.selected ? 'above' : null)) : sides;
 }
 
 /** The pin that a tap beside it means. Between two that are about as near, opening either could be the wrong door. */

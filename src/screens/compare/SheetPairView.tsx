@@ -127,11 +127,11 @@ export function SheetPairView({ orderId, pair, oldPlan, newPlan, changes, visit,
   );
 }
 
-const useStyles = themedStyles(({ ink, line }) => ({
+const useStyles = themedStyles(({ line }) => ({
   paper: { flex: 1, backgroundColor: palettes.light.paper },
   layer: StyleSheet.absoluteFill,
   overprint: { mixBlendMode: 'multiply' },
-  divider: { width: 2, backgroundColor: ink },
+  divider: { width: 2, backgroundColor: palettes.light.muted },
   bar: { minHeight: TARGET + 1, paddingHorizontal: space.m, borderTopWidth: 1, borderColor: line },
   swatch: { width: 14, height: 14 },
 }));

@@ -1,7 +1,7 @@
-import { useEffect, useReducer, useState } from 'react';
+import { useEffect, useReducer, useRef, useState } from 'react';
 import { requireFile } from '../../data/order-files';
 import { useServices } from '../../hooks/services';
-import type { Picture, PictureRequest } from '../../ports';
+import type { LocalFile, Picture, PictureRequest } from '../../ports';
 
 export interface Wanted extends Omit<PictureRequest, 'uri'> {
   orderId: string;
@@ -18,12 +18,16 @@ export function usePicture<For extends Wanted>(wanted: For | null) {
   const [drawn, setDrawn] = useState<Drawn<For>>();
   const [attempt, retry] = useReducer((count: number) => count + 1, 0);
   const [failure, setFailure] = useState<{ wanted: For; attempt: number; error: unknown }>();
+  // Finding the file again for each view would take as long as drawing it.
+  const located = useRef<{ key: string; file: Promise<LocalFile> }>(null);
 
   useEffect(() => {
     if (!wanted) return;
     const { orderId, file, ...request } = wanted;
     const interest = new AbortController();
-    requireFile(files, orderId, file)
+    const key = [orderId, file, attempt].join();
+    if (located.current?.key !== key) located.current = { key, file: requireFile(files, orderId, file) };
+    located.current.file
       .then(({ uri }) => planRenderer.picture({ ...request, uri }, interest.signal))
       .then(
         (picture) => (interest.signal.aborted ? picture.release() : setDrawn({ ...picture, wanted })),

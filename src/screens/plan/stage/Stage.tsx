@@ -1,4 +1,4 @@
-import { useRef, type ReactNode } from 'react';
+import { useLayoutEffect, useRef, type ReactNode } from 'react';
 import { Platform, StyleSheet, View, type ViewStyle } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Svg, { Path } from 'react-native-svg';
@@ -36,10 +36,16 @@ function Crosshair() {
 export function Stage({ label, viewport, children, controls, aiming, onTap }: Props) {
   const styles = useStyles();
   const stage = useRef<View>(null);
-  const { frame, settled, glideTo, onLayout } = viewport;
+  const { frame, settled, glideTo, resize } = viewport;
   const measured = frame.width > 0;
   const panAndPinch = useGestures(viewport);
   useMouseAndKeys(stage, viewport);
+  // A browser's `onLayout` comes only after an empty stage has been shown.
+  useLayoutEffect(() => {
+    if (Platform.OS !== 'web') return;
+    const { offsetWidth, offsetHeight } = stage.current as unknown as HTMLElement;
+    resize({ width: offsetWidth, height: offsetHeight });
+  }, [resize]);
 
   const doubleTap = Gesture.Tap()
     .runOnJS(true)
@@ -56,7 +62,14 @@ export function Stage({ label, viewport, children, controls, aiming, onTap }: Pr
 
   return (
     <GestureDetector gesture={panAndPinch}>
-      <View ref={stage} role="group" aria-label={label} tabIndex={0} onLayout={onLayout} style={styles.stage}>
+      <View
+        ref={stage}
+        role="group"
+        aria-label={label}
+        tabIndex={0}
+        onLayout={({ nativeEvent }) => resize(nativeEvent.layout)}
+        style={styles.stage}
+      >
         <View style={styles.drawing}>{measured && children}</View>
         <GestureDetector gesture={Gesture.Exclusive(doubleTap, tap)}>
           <View collapsable={false} style={[styles.glass, aiming && styles.onTop]}>

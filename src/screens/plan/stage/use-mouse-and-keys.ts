@@ -40,6 +40,15 @@ export function useMouseAndKeys(
     live.set(zoomedBy(live.get(), frame, 2 ** doublings, { left: event.clientX - left, top: event.clientY - top }));
   });
 
+  // The Tab key also reaches pins that lie just outside the view.
+  const onFocus = useEffectEvent((focused: Element, view: DOMRect) => {
+    if (!focused.matches(':focus-visible')) return;
+    const { left, right, top, bottom } = focused.getBoundingClientRect();
+    const rightDp = Math.max(0, view.left - left) + Math.min(0, view.right - right);
+    const downDp = Math.max(0, view.top - top) + Math.min(0, view.bottom - bottom);
+    if (rightDp !== 0 || downDp !== 0) glideTo(draggedBy(live.get(), frame, rightDp, downDp));
+  });
+
   useEffect(() => {
     if (Platform.OS !== 'web') return;
     const element = stage.current as unknown as HTMLElement;
@@ -61,6 +70,11 @@ export function useMouseAndKeys(
     }
 
     element.addEventListener('keydown', (event) => onKey(event), options);
+    element.addEventListener(
+      'focusin',
+      ({ target }) => onFocus(target as Element, element.getBoundingClientRect()),
+      options,
+    );
     element.addEventListener('wheel', turnWheel, options);
     element.addEventListener('pointerdown', (event) => (pressed = event), options);
     element.addEventListener('click', dropClickAfterDrag, options);

@@ -8,7 +8,9 @@ import { usePicture, type Drawn, type Wanted } from '../use-picture';
 import type { Viewport } from './use-viewport';
 
 /** The overview is sharp for as long as it is shown this much smaller than it is. */
-const OVERVIEW_SERVES_UP_TO = 0.6;
+const OVERVIEW_SERVES_UP_TO = 0.9;
+
+const NEXT_TO_NOTHING = { region: { x: 0, y: 0, width: 0.001, height: 0.001 }, widthPx: 1 };
 
 /** How a sheet is shown beside another version. */
 type Rendition = Pick<PictureRequest, 'tint' | 'over'>;
@@ -38,6 +40,12 @@ export function useSheetImages(
       () => (isPlain ? null : { orderId, file, page, tint, over, region: WHOLE_PAGE, widthPx: overviewPx }),
       [isPlain, orderId, file, page, tint, over, overviewPx],
     ),
+  );
+
+  // While the user looks at a stored overview, the engine loads the page for the first zoom.
+  const { isSuccess } = stored;
+  usePicture(
+    useMemo(() => (isSuccess ? { orderId, file, page, ...NEXT_TO_NOTHING } : null), [isSuccess, orderId, file, page]),
   );
 
   const wanted = useMemo(() => {

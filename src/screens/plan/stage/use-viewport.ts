@@ -1,5 +1,5 @@
 import { useCallback, useEffectEvent, useLayoutEffect, useMemo, useRef, useState } from 'react';
-import { useWindowDimensions, type LayoutChangeEvent } from 'react-native';
+import { useWindowDimensions } from 'react-native';
 import { Easing, useSharedValue, withTiming, type SharedValue } from 'react-native-reanimated';
 import { focusedOn, type Camera, type Frame, type PagePoint } from '../../../domain/viewer/camera';
 import type { PageSize } from '../../../domain/plans/plan';
@@ -17,7 +17,7 @@ export interface Viewport {
   settled: Camera;
   settle: (camera: Camera) => void;
   glideTo: (camera: Camera) => void;
-  onLayout: (event: LayoutChangeEvent) => void;
+  resize: (size: Pick<Frame, 'width' | 'height'>) => void;
 }
 
 /** A point to go to, each time that its key changes. */
@@ -27,7 +27,8 @@ export interface Focus extends PagePoint {
 
 export function useViewport({ widthPt, heightPt }: PageSize, focus?: Focus): Viewport {
   const pixelRatio = useWindowDimensions().scale;
-  const [{ width, height }, setSize] = useState({ width: 0, height: 0 });
+  const [width, setWidth] = useState(0);
+  const [height, setHeight] = useState(0);
   const [settled, settle] = useState(FIT);
   const live = useSharedValue(FIT);
   const frame = useMemo(
@@ -43,9 +44,11 @@ export function useViewport({ widthPt, heightPt }: PageSize, focus?: Focus): Vie
     [live],
   );
 
-  const onLayout = useCallback(({ nativeEvent: { layout } }: LayoutChangeEvent) => {
+  const resize = useCallback<Viewport['resize']>((size) => {
     // In a browser, a screen that another covers has no size.
-    if (layout.width > 0 && layout.height > 0) setSize(layout);
+    if (size.width === 0 || size.height === 0) return;
+    setWidth(size.width);
+    setHeight(size.height);
   }, []);
 
   const measured = width > 0;
@@ -62,8 +65,5 @@ export function useViewport({ widthPt, heightPt }: PageSize, focus?: Focus): Vie
     shown.current = true;
   }, [measured, focus?.key]);
 
-  return useMemo(
-    () => ({ frame, live, settled, settle, glideTo, onLayout }),
-    [frame, live, settled, glideTo, onLayout],
-  );
+  return useMemo(() => ({ frame, live, settled, settle, glideTo, resize }), [frame, live, settled, glideTo, resize]);
 }

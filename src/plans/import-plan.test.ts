@@ -41,12 +41,10 @@ test('the first sheet’s pins are saved before the rest is read, and a killed i
   const sql = await openMemorySql();
   const order = await planOrder(tagNumbers(3), { sql });
   const { planText, files } = order.tablet;
-  await new Promise((killed) => {
-    const readPage = (uri, page) => (page === 1 ? planText.readPage(uri, page) : new Promise(() => killed()));
-    order.tablet.planText = { pageSizes: planText.pageSizes, readPage };
-    void order.import(THREE_SHEETS);
-  });
-  expect(Object.keys(await order.pins())).toEqual(['T-01']);
+  const readPage = (uri, page) => (page === 1 ? planText.readPage(uri, page) : new Promise(() => undefined));
+  order.tablet.planText = { pageSizes: planText.pageSizes, readPage };
+  void order.import(THREE_SHEETS);
+  await expect.poll(async () => Object.keys(await order.pins()), { timeout: 30_000 }).toEqual(['T-01']);
 
   const restarted = { ...(await newTablet({ sql })), files };
   await finishImports(restarted, order.id);

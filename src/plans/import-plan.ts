@@ -4,6 +4,7 @@ import { editOrder } from '../data/write-order';
 import { AppError } from '../domain/errors';
 import { put } from '../domain/merge/edit';
 import type { OrderState } from '../domain/order/state';
+import type { Survey } from '../domain/plans/matching/survey';
 import { pinMatches } from '../domain/plans/pin-matches';
 import { floorId, MAX_PLAN_BYTES, type PageSize, type Plan } from '../domain/plans/plan';
 import { addPlan, removePlan } from '../domain/plans/versions/floors';
@@ -24,18 +25,15 @@ export async function checkPlanFile({ planText }: PlanServices, picked: LocalFil
   return planText.pageSizes(picked.uri);
 }
 
-async function pinFirstSheet(services: PlanServices, state: OrderState, plan: Plan): Promise<void> {
-  const readings = await readPlans(services, state, [{ ...plan, pages: plan.pages.slice(0, 1) }], unwatched);
-  await editOrder(services.store, state.order.id, (latest) =>
-    readings.flatMap(({ findings }) => pinMatches(latest, plan.id, findings)),
-  );
-}
-
 /** Reads every sheet, then saves the pins, the change of version and `hasText` in one transaction. */
 async function finish(services: PlanServices, orderId: string, plan: Plan, task: Task): Promise<void> {
   const state = await readOrder(services.store, orderId);
-  if (plan.pages.length > 1) await pinFirstSheet(services, state, plan);
-  const readings = await readPlans(services, state, [plan], task);
+  const pinFirstSheet = async (survey: Survey) => {
+    if (survey.page > 1 || plan.pages.length === 1) return;
+    const findings = await services.background.matchPlan([survey]);
+    await editOrder(services.store, orderId, (latest) => pinMatches(latest, plan.id, findings));
+  };
+  const readings = await readPlans(services, state, [plan], task, pinFirstSheet);
   const version = { floorId: floorId(plan.floorLabel), versionLabel: plan.versionLabel };
   const takeOver = plan.becomesCurrent && (await prepareTakeOver(services, state, version, readings));
   const hasText = readings.some(({ surveys }) => surveys.some((survey) => survey.hasText));

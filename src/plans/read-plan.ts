@@ -13,7 +13,7 @@ import type { Services } from '../services';
 export type PlanServices = Pick<Services, 'store' | 'files' | 'sha256' | 'planText' | 'background'>;
 
 /** Enough to keep the engine's workers busy while a page is being stored. */
-const PAGES_IN_FLIGHT = 6;
+const PAGES_IN_FLIGHT = 10;
 
 const numbersIn = memoize((doors: ReturnType<typeof activeDoors>) => doors.map((door) => door.number));
 
@@ -37,6 +37,7 @@ export async function readPlans(
   state: OrderState,
   plans: Plan[],
   task: Task,
+  onSurvey?: (survey: Survey) => Promise<void>,
 ): Promise<Reading[]> {
   const { background } = services;
   const queue = new PQueue({ concurrency: PAGES_IN_FLIGHT });
@@ -49,6 +50,7 @@ export async function readPlans(
       await textOf(services, state.order.id, file, page),
       doorNumbersOf(state),
     );
+    await onSurvey?.(surveyed);
     task.report({ fraction: ++done / total });
     return surveyed;
   }

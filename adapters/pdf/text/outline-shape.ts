@@ -20,13 +20,14 @@ const BOX = 0.95;
 
 /** Where the line through `origin` meets strokes, in multiples of `direction`. */
 function crossings(strokes: Stroke[], origin: Point, direction: Point): number[] {
-  const length = Math.hypot(direction.x, direction.y);
-  const asidePt = ({ x, y }: Point) => ((x - origin.x) * direction.y - (y - origin.y) * direction.x) / length;
-  const along = ({ x, y }: Point) => ((x - origin.x) * direction.x + (y - origin.y) * direction.y) / length ** 2;
+  const length = Math.sqrt(direction.x ** 2 + direction.y ** 2);
+  const cos = direction.x / length;
+  const sin = direction.y / length;
+  const along = ({ x, y }: Point) => ((x - origin.x) * cos + (y - origin.y) * sin) / length;
   const found: number[] = [];
   for (const { from, to } of strokes) {
-    const fromPt = asidePt(from);
-    const toPt = asidePt(to);
+    const fromPt = (from.x - origin.x) * sin - (from.y - origin.y) * cos;
+    const toPt = (to.x - origin.x) * sin - (to.y - origin.y) * cos;
     if (fromPt * toPt < 0) found.push((along(from) * toPt - along(to) * fromPt) / (toPt - fromPt));
     // The line must not slip through the joint between two strokes.
     else if (Math.abs(fromPt) < JOINT_PT) found.push(along(from));

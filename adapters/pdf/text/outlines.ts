@@ -1,12 +1,26 @@
+import { groupBy } from '../../../src/domain/group-by';
 import { seenFrom, type Point } from '../../../src/domain/plans/geometry';
 import { indexByPlace } from '../../../src/domain/plans/grid';
+import { isPlainFigure } from '../../../src/domain/plans/matching/numbers';
 import type { Phrase } from '../../../src/domain/plans/page-text';
 import type { PageObjects } from './objects';
 import { outlineAround, type Stroke } from './outline-shape';
 import type { PageAccess } from './page-access';
 import { traceStrokes } from './strokes';
 
-const couldBeTag = ({ text }: Phrase) => text.length <= 2 || (text.length <= 14 && /^[^'"²]*\d[^'"²]*$/.test(text));
+/** A door's number can be its room's too, on two drawings of the sheet. A figure that recurs more often is a dimension. */
+const MOST_REPEATS = 5;
+
+function possibleTags(phrases: Phrase[]): Phrase[] {
+  const short = phrases.filter(
+    ({ text }) =>
+      /^\p{Lu}{1,2}$/u.test(text) ||
+      (text.length <= 14 && /^[^'"²]*\d[^'"²]*$/.test(text) && !/ .* |\p{L}{4}/u.test(text)),
+  );
+  return [...groupBy(short, ({ text }) => text)].flatMap(([text, same]) =>
+    same.length > MOST_REPEATS && text.length > 2 && isPlainFigure(text) ? [] : same,
+  );
+}
 
 /** A larger path cannot be an outline, but it can hold many. */
 const LARGEST_RADIUS_PT = 60;
@@ -27,7 +41,7 @@ function holds({ x, y, reachPt }: Surrounding, point: Point): boolean {
 
 /** Adds the outlines that are drawn around short phrases. */
 export function withOutlines(phrases: Phrase[], page: PageAccess, objects: PageObjects): Phrase[] {
-  const surroundings = phrases.filter(couldBeTag).map((phrase): Surrounding => ({
+  const surroundings = possibleTags(phrases).map((phrase): Surrounding => ({
     x: phrase.x,
     y: phrase.y,
     reachPt: phrase.lengthPt / 2 + 2 * phrase.sizePt,

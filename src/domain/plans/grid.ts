@@ -2,8 +2,8 @@ import type { Frame, Point } from './geometry';
 
 const CELL_PT = 48;
 
-/** Enough for the largest page that PDF allows. Whatever lies beyond shares the outermost cells. */
-const CELLS_ACROSS = 300;
+/** Enough for a sheet of 2.7 m. Whatever lies beyond shares the outermost cells. */
+const CELLS_ACROSS = 160;
 
 const cellOf = (pt: number) => Math.min(CELLS_ACROSS - 1, Math.max(0, Math.floor(pt / CELL_PT)));
 
@@ -22,13 +22,12 @@ function cellsAround({ x, y }: Point, reachPt: number): number[] {
 
 /** Files items by place, so that looking around one costs the same on any size of sheet. */
 export function indexByPlace<Item extends Point>(items: Iterable<Item>, radiusOf: (item: Item) => number): Near<Item> {
-  const cells = new Map<number, Item[]>();
-  for (const item of items)
-    for (const cell of cellsAround(item, radiusOf(item))) if (!cells.get(cell)?.push(item)) cells.set(cell, [item]);
+  const cells = new Array<Item[] | undefined>(CELLS_ACROSS ** 2);
+  for (const item of items) for (const cell of cellsAround(item, radiusOf(item))) (cells[cell] ??= []).push(item);
   return (point, reachPt) => {
-    if (reachPt === 0) return cells.get(cellOf(point.y) * CELLS_ACROSS + cellOf(point.x)) ?? NOTHING;
+    if (reachPt === 0) return cells[cellOf(point.y) * CELLS_ACROSS + cellOf(point.x)] ?? NOTHING;
     const found = new Set<Item>();
-    for (const cell of cellsAround(point, reachPt)) for (const item of cells.get(cell) ?? NOTHING) found.add(item);
+    for (const cell of cellsAround(point, reachPt)) for (const item of cells[cell] ?? NOTHING) found.add(item);
     return [...found];
   };
 }

@@ -44,22 +44,24 @@ function wordsOf(text: string, index: NumberIndex): Span[] {
   });
 }
 
+/** Most of a sheet's text is prose without a figure, and most lists have one in every number. */
+function mayHoldNumber(text: string, { allHaveDigits }: NumberIndex): boolean {
+  return !allHaveDigits || /\d/.test(text);
+}
+
 function labelsInReading(phrase: Phrase, reading: string, index: NumberIndex): Label[] {
   const keyAt = ([start, end]: Span) => {
     const written = normaliseNumber(reading.slice(start, end));
     return index.keys.has(written) ? written : keyOf(written);
   };
-  const labelAt = ([start, end]: Span): Label => ({
-    ...partOf(phrase, start, end),
-    text: reading.slice(start, end),
-    key: keyAt([start, end]),
-    listed: index.keys.has(keyAt([start, end])),
-    phrase,
-    before: reading.slice(0, start).trim(),
-    after: reading.slice(end).trim(),
-  });
+  const labelAt = ([start, end]: Span): Label => {
+    const { x, y, angleDeg, sizePt, lengthPt } = partOf(phrase, start, end);
+    const [text, key] = [reading.slice(start, end), keyAt([start, end])];
+    const [before, after] = [reading.slice(0, start).trim(), reading.slice(end).trim()];
+    return { x, y, angleDeg, sizePt, lengthPt, text, key, listed: index.keys.has(key), phrase, before, after };
+  };
 
-  const words = wordsOf(reading, index);
+  const words = mayHoldNumber(reading, index) ? wordsOf(reading, index) : [];
   const spans: Span[] = [];
   for (const [at, [start]] of words.entries()) {
     const longestFirst = words

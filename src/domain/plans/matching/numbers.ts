@@ -50,6 +50,7 @@ export interface NumberIndex {
   looseKeys: Set<string>;
   families: Set<string>;
   mostWords: number;
+  allHaveDigits: boolean;
   /** The beginnings after which a number could break onto a second line. */
   heads: Set<string>;
 }
@@ -61,6 +62,7 @@ export function indexNumbers(numbers: readonly string[]): NumberIndex {
     keys: new Set(keys),
     looseKeys: new Set(keys.map(looseKeyOf)),
     families,
+    allHaveDigits: keys.every((key) => /\d/.test(key)),
     heads: new Set(keys.flatMap(headsOf)),
     mostWords: [...families].reduce((most, family) => Math.max(most, family.split(' ').length), 1),
   };

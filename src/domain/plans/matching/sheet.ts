@@ -33,7 +33,8 @@ export function overlap(a: Frame, b: Frame): boolean {
 
 /** The lines stacked above and below a phrase, as far as `reach` font sizes. */
 export function linesAround(sheet: Sheet, phrase: Phrase, reach: number, areStacked = areAligned): Phrase[] {
-  return sheet.near(phrase, 2 * reach * phrase.sizePt).filter((other) => {
+  return sheet.near(phrase, 1.5 * reach * phrase.sizePt).filter((other) => {
+    if (!areParallel(phrase, other)) return false;
     const away = Math.abs(seenFrom(phrase, other).y) / Math.max(phrase.sizePt, other.sizePt);
     return away > 0.5 && away < reach && areWithin(2.2, phrase.sizePt, other.sizePt) && areStacked(phrase, other);
   });

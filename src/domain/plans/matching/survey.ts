@@ -50,11 +50,24 @@ export function surveyPage(text: PageText, index: NumberIndex): Survey {
   const labels = withoutScheduleRows(sheet, labelsOn(sheet, index));
   const doubts = doubtsAbout(sheet, labels);
   const sightings = labels
+    .filter((label) => label.listed || !doubts.get(label))
     .map((label): Sighting => {
-      const { phrase, before, after, ...seen } = label;
-      return { ...seen, page, pen: phrase.pen, outline: phrase.outline, doubt: doubts.get(label) };
-    })
-    .filter(({ listed, doubt }) => listed || !doubt);
+      const { x, y, angleDeg, sizePt, lengthPt, text, key, listed, phrase } = label;
+      return {
+        x,
+        y,
+        angleDeg,
+        sizePt,
+        lengthPt,
+        text,
+        key,
+        listed,
+        page,
+        pen: phrase.pen,
+        outline: phrase.outline,
+        doubt: doubts.get(label),
+      };
+    });
   return {
     page,
     widthPt,

@@ -5,6 +5,7 @@ import { groupBy } from '../domain/group-by';
 import { ENTITY_SCHEMAS, entityKey, type Change, type EntityRef } from '../domain/merge/change';
 import { project, type Projection } from '../domain/merge/project';
 import { stageOf } from '../domain/order/progress';
+import { stopIfCancelled, unwatched } from '../domain/task';
 import type { Connection } from './database';
 import { changes, entities } from './schema';
 
@@ -75,9 +76,13 @@ export async function record<Item extends EntityRef>(
   orderId: string,
   items: Item[],
   changesOf: (item: Item, history: Change[]) => Change[],
+  task = unwatched,
 ): Promise<Recorded> {
   const recorded: Recorded[] = [];
-  for (const batch of batches([...groupBy(items, entityKey)], ENTITIES_PER_BATCH)) {
+  const all = batches([...groupBy(items, entityKey)], ENTITIES_PER_BATCH);
+  for (const [index, batch] of all.entries()) {
+    stopIfCancelled(task);
+    task.report({ fraction: index / all.length });
     const histories = await readHistories(
       tx,
       orderId,

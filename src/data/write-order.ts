@@ -5,7 +5,7 @@ import type { Change } from '../domain/merge/change';
 import { changesFor, put, type Edit } from '../domain/merge/edit';
 import type { Order } from '../domain/order/order';
 import { withProjections, type OrderState } from '../domain/order/state';
-import { stopIfCancelled, unwatched } from '../domain/task';
+import { stopIfCancelled, unwatched, type Task } from '../domain/task';
 import type { Connection } from './database';
 import { refreshOrderList } from './order-list';
 import { orderQuery, stateInQueue } from './order-state';
@@ -47,12 +47,12 @@ function writeOrder(
   );
 }
 
-function recordEdits(store: Store, tx: Connection, orderId: string, edits: Edit[]): Promise<Recorded> {
+function recordEdits(store: Store, tx: Connection, orderId: string, edits: Edit[], task?: Task): Promise<Recorded> {
   // Half a UUID is unique within an order, and ids are a third of all that is handed over.
   const [transactionId, at] = [store.newId().replaceAll('-', '').slice(-16), store.now()];
   let count = 0;
   const stamp = () => ({ id: `${transactionId}.${count++}`, at });
-  return record(tx, orderId, edits, (edit, history) => changesFor(edit, history, stamp));
+  return record(tx, orderId, edits, (edit, history) => changesFor(edit, history, stamp), task);
 }
 
 export async function createOrder(
@@ -69,10 +69,11 @@ export async function editOrder(
   store: Store,
   orderId: string,
   decide: (state: OrderState) => Edit[],
+  task?: Task,
 ): Promise<OrderState> {
   const { after } = await writeOrder(store, orderId, 'here', (tx, before) => {
     if (!before) throw new AppError('orderMissing');
-    return recordEdits(store, tx, orderId, decide(before));
+    return recordEdits(store, tx, orderId, decide(before), task);
   });
   return after;
 }

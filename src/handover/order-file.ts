@@ -1,4 +1,7 @@
+import { utf8toString } from '@exodus/bytes/utf8.js';
+import { LIMITS } from '../../contract/limits';
 import { AppError } from '../domain/errors';
+import { readPayload } from '../domain/merge/payload';
 import { sha256Of } from '../domain/order/files';
 import { partOf, stopIfCancelled, type Task } from '../domain/task';
 import { exportFileName, writeToOutbox } from '../exports/outbox';
@@ -6,25 +9,32 @@ import type { PlanServices } from '../plans/match-plans';
 import type { Bytes, LocalFile } from '../ports';
 import type { Services } from '../services';
 import { contentsSchema, packOrder, type Contents, type Parcel } from './parcel';
-import { receive, type Receipt, type Source } from './receive';
+import { receive, verified, type Receipt, type Source } from './receive';
 import { readJson } from './request';
 
-// A signature, the plans and photos end to end, the contents as JSON, and a last line with that
-// JSON's length and hash. Unlike a zip, it needs no checksum of gigabytes worked out in JavaScript.
+// A signature; the payload's parts, the plans and the photos end to end; the contents as JSON; and a
+// last line with that JSON's length and hash. Unlike a zip, it needs no checksum of gigabytes worked
+// out in JavaScript.
 
 export const ORDER_FILE = { extension: 'doorsurvey', mimeType: 'application/octet-stream' };
 
 const SIGNATURE = 'DOOR SURVEY ORDER\n';
 const LAST_LINE = /^\n(\d{10}) ([0-9a-f]{64})\n$/;
 const LAST_LINE_BYTES = 77;
-const LARGEST_CONTENTS_BYTES = 256 * 1024 * 1024;
 
 type FileServices = Pick<Services, 'store' | 'files' | 'sha256'>;
 
 async function* chunksOf({ files, sha256 }: FileServices, parcel: Parcel, task: Task): AsyncIterable<Bytes> {
   const encoder = new TextEncoder();
-  const contents: Contents = { payload: parcel.payload, files: [] };
+  const contents = { payload: { ...parcel.payload, parts: [] as string[] }, files: [] as Contents['files'] };
   yield encoder.encode(SIGNATURE);
+  for (const part of parcel.payload.parts) {
+    const bytes = encoder.encode(part);
+    const name = `${await sha256(bytes)}.json`;
+    contents.payload.parts.push(name);
+    contents.files.push({ name, size: bytes.length });
+    yield bytes;
+  }
   for (const [index, file] of parcel.files.entries()) {
     stopIfCancelled(task);
     if (index % 20 === 0) task.report({ fraction: index / parcel.files.length });
@@ -51,7 +61,7 @@ async function readContents({ files, sha256 }: FileServices, file: LocalFile): P
   const end = Math.max(0, file.size - LAST_LINE_BYTES);
   const lastLine = new TextDecoder().decode(await files.read(file, { start: end, end: file.size }));
   const [, length, hash] = LAST_LINE.exec(lastLine) ?? [];
-  if (!length || Number(length) > Math.min(end, LARGEST_CONTENTS_BYTES)) return undefined;
+  if (!length || Number(length) > Math.min(end, LIMITS.payloadBytes)) return undefined;
   const json = await files.read(file, { start: end - Number(length), end });
   return (await sha256(json)) === hash ? readJson(json, contentsSchema) : undefined;
 }
@@ -61,8 +71,18 @@ async function sourceIn(services: FileServices, file: LocalFile): Promise<Source
   if (!contents) throw new AppError('orderDamaged');
   let offset = SIGNATURE.length;
   const ranges = new Map(contents.files.map(({ name, size }) => [name, { start: offset, end: (offset += size) }]));
-  if (offset > file.size) throw new AppError('orderDamaged');
-  return { ...contents, read: (name) => services.files.read(file, ranges.get(name)) };
+
+  async function read(name: string): Promise<Bytes> {
+    const range = ranges.get(name);
+    if (!range || range.end > file.size || range.end - range.start > LIMITS.fileBytes)
+      throw new AppError('orderDamaged');
+    return services.files.read(file, range);
+  }
+
+  const payload = readPayload(contents.payload);
+  const parts: string[] = [];
+  for (const name of new Set(payload.parts)) parts.push(utf8toString(await verified(services, name, await read(name))));
+  return { payload: { ...payload, parts }, files: contents.files.filter(({ name }) => !name.endsWith('.json')), read };
 }
 
 export async function openOrderFile(services: PlanServices, file: LocalFile, task: Task): Promise<Receipt> {

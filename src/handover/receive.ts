@@ -32,6 +32,11 @@ export interface Receipt {
   filesLacking: number;
 }
 
+export async function verified({ sha256 }: Pick<PlanServices, 'sha256'>, name: string, bytes: Bytes): Promise<Bytes> {
+  if ((await sha256(bytes)) !== sha256Of(name)) throw new AppError('orderDamaged');
+  return bytes;
+}
+
 async function newChangesIn({ store }: PlanServices, { orderId, parts }: Payload, task: Task): Promise<Change[][]> {
   const checked: Change[][] = [];
   for (const part of parts) {
@@ -56,9 +61,7 @@ async function fetchFiles(
   await transferAll(source.files, task, async ({ name, size }, watch) => {
     if (!fileNameSchema.safeParse(name).success || size > LIMITS.fileBytes) throw new AppError('orderDamaged');
     if (listed.has(name) && (await files.find(orderId, name))?.size === size) return;
-    const bytes = await source.read(name, watch);
-    if ((await sha256(bytes)) !== sha256Of(name)) throw new AppError('orderDamaged');
-    await files.write(orderId, name, bytes);
+    await files.write(orderId, name, await verified({ sha256 }, name, await source.read(name, watch)));
     fetched.push(name);
   });
   return fetched;

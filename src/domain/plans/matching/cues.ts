@@ -58,16 +58,28 @@ const isRoomStamp: Cue = (label, sheet, peers) => {
   return nearNames >= 0.8 || (stamped >= 0.25 && (hasNameNearby || hasArea));
 };
 
-const repeatsAmongUnlisted = memoize((peers: Peers) => {
-  const keys = peers.flatMap(({ listed, key }) => (listed ? [] : key));
-  return { repeats: keys.length - new Set(keys).size, unlisted: new Set(keys), share: keys.length / peers.length };
+const repeatsIn = (labels: Peers) => labels.length - new Set(labels.map(({ key }) => key)).size;
+
+const figuresAmong = memoize((peers: Peers, sheet: Sheet) => {
+  const figures = peers.filter((peer) => !stampAround(peer, sheet).name);
+  const unlisted = figures.filter(({ listed }) => !listed);
+  const someAreDimensions = repeatsIn(unlisted) >= 3;
+  return {
+    mostAreDimensions:
+      repeatsIn(figures) > Math.max(3, figures.length / 2) ||
+      (someAreDimensions && unlisted.length > 0.75 * figures.length),
+    dimensions: new Set(someAreDimensions ? unlisted.map(({ phrase }) => phrase) : []),
+  };
 });
 
 /** Dimensions are bare figures whose values recur, and they stand in chains. */
 const isDimension: Cue = ({ key, phrase }, sheet, peers) => {
   if (!isPlainFigure(key) || (phrase.outline && phrase.outline.shape !== 'box')) return false;
-  const { repeats, unlisted, share } = repeatsAmongUnlisted(peers);
-  return repeats >= 3 && (share > 0.75 || phrasesBeside(sheet, phrase, 30).some(({ text }) => unlisted.has(text)));
+  const { mostAreDimensions, dimensions } = figuresAmong(peers, sheet);
+  return (
+    mostAreDimensions ||
+    (dimensions.size > 0 && phrasesBeside(sheet, phrase, 30).some((other) => dimensions.has(other)))
+  );
 };
 
 /** A section or detail mark has its drawing's number above the number of a sheet. */

@@ -2,7 +2,7 @@ import { normaliseNumber } from '../../doors/number';
 import { seenFrom, type Frame } from '../geometry';
 import type { Phrase } from '../page-text';
 import { familyOf, isDistinctive, isPlainFigure, looseKeyOf, patternOf, type NumberIndex } from './numbers';
-import { linesAround, partOf, type Sheet } from './sheet';
+import { linesAround, frameOfPart, type Sheet } from './sheet';
 
 /** Whole words on a plan that are a listed door's number, or are built like one. */
 export interface Label extends Frame {
@@ -26,7 +26,8 @@ function splitPair(word: string, start: number, { keys }: NumberIndex): Span[] {
   const end = start + word.length;
   if (half >= 3 && (word.length % 2 === 0 || /[/+&,]/.test(word.charAt(half))) && !keys.has(keyOf(word))) {
     const [first, second] = [keyOf(word.slice(0, half)), keyOf(word.slice(-half))];
-    if ((keys.has(first) || keys.has(second)) && isDistinctive(first) && patternOf(first) === patternOf(second))
+    const listedCount = [first, second].filter((key) => keys.has(key)).length;
+    if (listedCount >= (isDistinctive(first) ? 1 : 2) && patternOf(first) === patternOf(second))
       return [
         [start, start + half],
         [end - half, end],
@@ -55,7 +56,7 @@ function labelsInReading(phrase: Phrase, reading: string, index: NumberIndex): L
     return index.keys.has(written) ? written : keyOf(written);
   };
   const labelAt = ([start, end]: Span): Label => {
-    const { x, y, angleDeg, sizePt, lengthPt } = partOf(phrase, start, end);
+    const { x, y, angleDeg, sizePt, lengthPt } = frameOfPart(phrase, start, end);
     const [text, key] = [reading.slice(start, end), keyAt([start, end])];
     const [before, after] = [reading.slice(0, start).trim(), reading.slice(end).trim()];
     return { x, y, angleDeg, sizePt, lengthPt, text, key, listed: index.keys.has(key), phrase, before, after };
@@ -95,7 +96,7 @@ function twoLineLabel(sheet: Sheet, phrase: Phrase, { keys, heads }: NumberIndex
   if (!tail || !text || (isPlainFigure(text) && text.length < 5)) return undefined;
   const centre = { x: (phrase.x + tail.x) / 2, y: (phrase.y + tail.y) / 2 };
   return {
-    ...partOf(phrase, 0, phrase.text.length),
+    ...frameOfPart(phrase, 0, phrase.text.length),
     ...centre,
     text,
     key: keyOf(text),

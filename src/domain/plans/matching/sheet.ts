@@ -14,7 +14,7 @@ export function sheetOf(text: PageText): Sheet {
 }
 
 /** Where some of a phrase's characters stand, taking all to be equally wide. */
-export function partOf(phrase: Phrase, start: number, end: number): Frame {
+export function frameOfPart(phrase: Phrase, start: number, end: number): Frame {
   const at = (index: number) => (index / phrase.text.length - 0.5) * phrase.lengthPt;
   return stretchOf(phrase, at(start), at(end));
 }

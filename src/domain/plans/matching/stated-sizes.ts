@@ -3,7 +3,7 @@ import type { Size } from '../../sizes/millimetres';
 import { readFigure, readSize, sizeFromFigures } from '../../sizes/read';
 import { seenFrom, type Frame } from '../geometry';
 import type { Phrase } from '../page-text';
-import { linesAround, overlap, partOf, phrasesBeside, type Sheet } from './sheet';
+import { linesAround, overlap, frameOfPart, phrasesBeside, type Sheet } from './sheet';
 import { NOT_A_DOOR } from './vocabulary';
 
 /** A width and height on a plan that could be a door's. */
@@ -25,7 +25,7 @@ function isDoorSized({ widthMm, heightMm }: Size): boolean {
 function sizeInLine(phrase: Phrase): StatedSize | undefined {
   const pair = PAIR.exec(phrase.text);
   const size = pair && readSize(pair[0]);
-  return size ? { ...partOf(phrase, pair.index, pair.index + pair[0].length), size } : undefined;
+  return size ? { ...frameOfPart(phrase, pair.index, pair.index + pair[0].length), size } : undefined;
 }
 
 /** The height stands directly under the width, across the dimension line. Two dimension chains lie further apart. */

@@ -8,6 +8,8 @@ export interface Style {
   look: Look;
   /** The listed numbers that it shows without a doubt. */
   keys: Set<string>;
+  /** How many sightings it has, listed or not. */
+  count: number;
   /** From 0 to 1, where 1 is the plan's likeliest style. */
   weight: number;
   /** It is taken for the plan's door tag. */
@@ -22,6 +24,11 @@ const FEWEST_TAGS = 3;
 const keysOf = (sightings: Sighting[]) =>
   new Set(sightings.flatMap(({ listed, doubt, key }) => (listed && !doubt ? key : [])));
 
+/** A door is tagged once on a sheet. Keynotes, wall types and window marks recur. */
+function uniqueness(members: Sighting[]): number {
+  return new Set(members.map(({ page, key }) => `${page} ${key}`)).size / members.length;
+}
+
 /** Each number has one vote, shared among the styles that show it, so the tags that are sure count most. */
 function weigh(groups: [Sighting, ...Sighting[]][]) {
   const drafts = groups.map((members) => ({ members, look: members[0], keys: keysOf(members) }));
@@ -32,7 +39,8 @@ function weigh(groups: [Sighting, ...Sighting[]][]) {
   return drafts
     .map((draft) => {
       const votes = [...draft.keys].reduce((sum, key) => sum + 1 / (showings.get(key)?.length ?? 1), 0);
-      return { ...draft, votes: votes * (draft.look.outline ? CONVENTION[draft.look.outline.shape] : 1) };
+      const convention = draft.look.outline ? CONVENTION[draft.look.outline.shape] : 1;
+      return { ...draft, votes: votes * convention * Math.sqrt(uniqueness(draft.members)) };
     })
     .sort((a, b) => b.votes - a.votes);
 }
@@ -50,7 +58,13 @@ export function stylesOf(sightings: Sighting[]): Map<Sighting, Style> {
     const fresh = members.filter(({ key, page, doubt }) => !doubt && !takenKeys.has(key) && !takenPages.has(page));
     // A list may name few of a plan's doors. The pills around the others still show what a tag looks like.
     const isPillOfMany = look.outline?.shape === 'pill' && keysOf(fresh).size > 0 && fresh.length >= FEWEST_TAGS;
-    const style = { look, keys, weight: votes / mostVotes, trusted: isPillOfMany || keysOf(fresh).size >= FEWEST_TAGS };
+    const style = {
+      look,
+      keys,
+      count: members.length,
+      weight: votes / mostVotes,
+      trusted: isPillOfMany || keysOf(fresh).size >= FEWEST_TAGS,
+    };
     for (const member of members) {
       styles.set(member, style);
       if (!style.trusted || !member.listed || member.doubt) continue;

@@ -22,16 +22,24 @@ interface Convention {
   echoed: Set<Style>;
 }
 
+/** Stair treads, keynotes, windows and wall types all count from 1, and some of them in circles. */
+function couldBeAnyCount({ key, outline }: Sighting): boolean {
+  return key.length <= 2 && !/^[td]\d/.test(key) && outline?.shape !== 'pill' && !(outline && key.startsWith('0'));
+}
+
+/** Walls and furniture can blur the outline of a tag or two. More of one look are another symbol. */
+function isBlurredTag({ sizePt }: Sighting, style: Style, trusted: Style[]): boolean {
+  return trusted.some(({ look }) => areWithin(1.1, look.sizePt, sizePt) && (style.count <= 2 || !isRound(look)));
+}
+
 function isSure(sighting: Sighting, style: Style, { trusted, echoed }: Convention): boolean {
-  const { key, sizePt } = sighting;
-  if (isDistinctive(key) && !FIRE_RATING.test(key)) {
-    if (echoed.has(style) && !(style.trusted && isRound(sighting))) return false;
-    // Walls and furniture can blur an outline, so for a number like `101A` the size of its type is enough.
-    const fitsType = trusted.length === 0 || trusted.some(({ look }) => areWithin(1.1, look.sizePt, sizePt));
-    return style.trusted || fitsType || isLong(key) || hasDoorLetter(key);
-  }
-  // Stair treads, keynotes, windows and wall types all count from 1.
-  return style.trusted && !echoed.has(style) && (key.length > 2 || /^[td]\d/.test(key) || isRound(sighting));
+  const { key } = sighting;
+  if (!isDistinctive(key) || FIRE_RATING.test(key))
+    return style.trusted && !echoed.has(style) && !couldBeAnyCount(sighting);
+  if (echoed.has(style)) return style.trusted && isRound(sighting);
+  return (
+    style.trusted || trusted.length === 0 || isLong(key) || hasDoorLetter(key) || isBlurredTag(sighting, style, trusted)
+  );
 }
 
 /** A lone figure in other type, on a plan whose door tags are all round: a house number, a level, a count. */

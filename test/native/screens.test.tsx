@@ -1,5 +1,5 @@
 import { afterAll, expect, test } from '@jest/globals';
-import { act, configure, fireEvent, render, screen } from '@testing-library/react-native';
+import { act, configure, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { fork } from 'node:child_process';
 import { createHash, randomUUID } from 'node:crypto';
 import { mkdtempSync, rmSync } from 'node:fs';
@@ -60,8 +60,17 @@ async function start({ width, height }) {
 }
 
 const press = async (name, role = 'button') => fireEvent.press(await screen.findByRole(role, { name }));
-const pressText = async (words) => fireEvent.press(await screen.findByText(words));
+const pressText = async (words) => fireEvent.press((await screen.findAllByText(words))[0]);
 const sees = async (words) => expect((await screen.findAllByText(words))[0]).toBeOnTheScreen();
+
+/** Nothing has a size under Node until it is told one. */
+function layOut() {
+  for (const view of screen.UNSAFE_root.findAll(({ type, props }) => type === 'View' && props.onLayout))
+    fireEvent(view, 'layout', {
+      persist: () => undefined,
+      nativeEvent: { layout: { x: 0, y: 0, width: 700, height: 700 } },
+    });
+}
 
 test('on a phone, a door is measured by laser and keypad, and reaches the share sheet', async () => {
   const { shoot, shared } = await start({ width: 360, height: 740 });
@@ -78,5 +87,39 @@ test('on a phone, a door is measured by laser and keypad, and reaches the share 
   await screen.findByRole('radio', { name: 'Height: empty', checked: true });
   for (const key of ['Manual', '2', '1', '3', '7', 'Save']) await press(key);
   await sees('2137');
-  await press('Back');
+  for (const name of ['Back', 'Export', 'Share']) await press(name);
+  await waitFor(() => expect(shared[0]).toMatch(/T-0\.01;.*;1025;2137;/));
+});
+
+test('on a tablet, each screen of an order shows', async () => {
+  await start({ width: 1180, height: 820 });
+  await pressText('Settings');
+  await sees('Handover server');
+  await pressText('Orders');
+  await pressText('Health centre');
+  await sees('T-0.04');
+  await waitFor(() => {
+    layOut();
+    expect(screen.getAllByRole('button', { name: 'T-0.04, Unmeasured' })).toHaveLength(2);
+  });
+
+  for (const words of ['Route', 'Plan route', 'T-0.02']) await pressText(words);
+  await sees('Next: T-0.02');
+  await press('Reorder');
+  await press('Move T-0.02 down');
+  await pressText('Report');
+  await sees('Add note');
+  await pressText('Plans');
+  await sees('4 of 4 placed');
+
+  for (const [opener, words] of [
+    ['Review pins', 'No pin (0)'],
+    ['Size check', 'No differences'],
+    ['Export', 'Plan PDF'],
+    ['Hand over', 'Save as file'],
+  ]) {
+    await pressText(opener);
+    await sees(words);
+    await press('Back');
+  }
 });

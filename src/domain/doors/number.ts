@@ -12,6 +12,10 @@ export function listedDoorId(number: string): string {
   return `list:${normaliseNumber(number)}`;
 }
 
+export function isListedDoorId(id: string): boolean {
+  return id.startsWith('list:');
+}
+
 /**
  * Keys compare with `<` in the order people expect, T-2 before T-10. Hermes calls into the
  * platform for each `Intl.Collator` comparison, which is far too slow for thousands of doors.

@@ -30,7 +30,12 @@ export interface Assessment {
 /** The narrowest and lowest point decide what fits; the thickest decides the frame. */
 export function governingMeasurement(door: DoorFields, dimension: Dimension): Measurement | undefined {
   const direction = dimension === 'wall' ? -1 : 1;
-  return POINTS[dimension].flatMap((point) => door[point] ?? []).sort((a, b) => direction * (a.valueMm - b.valueMm))[0];
+  let governing: Measurement | undefined;
+  for (const point of POINTS[dimension]) {
+    const taken = door[point];
+    if (taken && (!governing || direction * (taken.valueMm - governing.valueMm) < 0)) governing = taken;
+  }
+  return governing;
 }
 
 export function isMeasured(door: DoorFields): boolean {

@@ -1,6 +1,6 @@
 import type { Attachment } from '../attachments/attachment';
 import { changedFields, hasMeasurement, type Door } from '../doors/door';
-import { naturalKey, normaliseNumber, sortByKey } from '../doors/number';
+import { isListedDoorId, naturalKey, normaliseNumber, sortByKey } from '../doors/number';
 import { AppError } from '../errors';
 import { groupBy } from '../group-by';
 import { memoize } from '../memoize';
@@ -17,6 +17,10 @@ const byNumber = memoize((doors: OrderState['doors']) =>
     [...doors.values()].filter((door) => !door.dropped),
     numberKeyOf,
   ),
+);
+// Listed doors have their number for an id, so only one that was added by hand can clash.
+const clashes = memoize((doors: OrderState['doors']) =>
+  [...doors.keys()].every(isListedDoorId) ? [] : [...byNumber(doors).values()].filter((group) => group.length > 1),
 );
 const byDoor = memoize((attachments: OrderState['attachments']) =>
   groupBy(
@@ -62,7 +66,7 @@ export function hasSiteWork(state: OrderState, door: Door): boolean {
 
 /** Doors that were added on different tablets and met under one number. */
 export function numberClashes(state: OrderState): Door[][] {
-  return [...byNumber(state.doors).values()].filter((doors) => doors.length > 1);
+  return clashes(state.doors);
 }
 
 /** The doors that wait for a choice between two tablets' work. */

@@ -21,7 +21,7 @@ export const en = {
   version: 'Door Survey, version {{version}}',
   privacy:
     'The app collects no personal data. It has no accounts and no analytics, and it contacts only your handover server, when you ask it to. Photos keep no location or author.',
-  credits: 'Plans are drawn by PDFium. The typefaces are IBM Plex and Inter, under the SIL Open Font Licence.',
+  credits: 'Plans are drawn by PDFium. The typeface is IBM Plex, under the SIL Open Font Licence.',
 };
 
 export const de: typeof en = {
@@ -47,5 +47,5 @@ export const de: typeof en = {
   version: 'Door Survey, Version {{version}}',
   privacy:
     'Die App erhebt keine personenbezogenen Daten. Sie hat weder Konten noch Analysen und verbindet sich nur auf Ihren Wunsch mit Ihrem Übergabeserver. Fotos enthalten weder Ort noch Urheber.',
-  credits: 'Pläne zeichnet PDFium. Die Schriften sind IBM Plex und Inter, unter der SIL Open Font Licence.',
+  credits: 'Pläne zeichnet PDFium. Die Schrift ist IBM Plex, unter der SIL Open Font Licence.',
 };

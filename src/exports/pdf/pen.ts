@@ -11,6 +11,8 @@ export interface Paint {
   dash?: number[];
 }
 
+type Operators = (pdf.PDFOperator | '' | undefined)[];
+
 /** From the top of a line to its baseline, so that capitals sit in the line's middle. */
 const BASELINE_EM = 1.02;
 
@@ -25,13 +27,11 @@ function rgbOf(hex: string): pdf.RGB {
 /** Draws on a page as a screen does, from the top left. `toPage` leads from there to the page's own space. */
 export function createPen(page: pdf.PDFPage, type: Typesetter, toPage: Matrix) {
   for (const font of type.fonts) page.node.setFontDictionary(pdf.PDFName.of(font.name), font.ref);
-  page.pushOperators(pdf.concatTransformationMatrix(...toPage));
-
-  function isolated(operators: (pdf.PDFOperator | '' | undefined)[]): void {
-    page.pushOperators(pdf.pushGraphicsState());
-    for (const operator of operators) if (operator) page.pushOperators(operator);
-    page.pushOperators(pdf.popGraphicsState());
-  }
+  // Kept as text: as objects, the operators of a long report take more memory than its photos.
+  const content: string[] = [];
+  const write = (...operators: Operators) => content.push(operators.filter(Boolean).join('\n'));
+  const isolated = (operators: Operators) => content.push('q', operators.filter(Boolean).join('\n'), 'Q');
+  write(pdf.concatTransformationMatrix(...toPage));
 
   function shape(outline: pdf.PDFOperator[], { fill, stroke, weight = 1, dash }: Paint): void {
     isolated([
@@ -74,7 +74,7 @@ export function createPen(page: pdf.PDFPage, type: Typesetter, toPage: Matrix) {
         if (run?.font === font) run.hex += hex;
         else runs.push({ font, hex });
       }
-      page.pushOperators(
+      write(
         pdf.beginText(),
         pdf.setFillingColor(rgbOf(words.colour)),
         pdf.setTextMatrix(1, 0, 0, -1, left, y + BASELINE_EM * words.size),
@@ -93,10 +93,16 @@ export function createPen(page: pdf.PDFPage, type: Typesetter, toPage: Matrix) {
 
     /** What `draw` draws starts at the box's corner, is scaled, and stays inside the box. */
     within({ x, y, width, height }: Box, scale: number, draw: () => void): void {
-      page.pushOperators(pdf.pushGraphicsState(), pdf.rectangle(x, y, width, height), pdf.clip(), pdf.endPath());
-      page.pushOperators(pdf.concatTransformationMatrix(scale, 0, 0, scale, x, y));
+      write(pdf.pushGraphicsState(), pdf.rectangle(x, y, width, height), pdf.clip(), pdf.endPath());
+      write(pdf.concatTransformationMatrix(scale, 0, 0, scale, x, y));
       draw();
-      page.pushOperators(pdf.popGraphicsState());
+      write(pdf.popGraphicsState());
+    },
+
+    /** Adds all that was drawn to the page. */
+    finish(): void {
+      const { context } = page.doc;
+      page.node.addContentStream(context.register(context.flateStream(content.join('\n'))));
     },
   };
 }

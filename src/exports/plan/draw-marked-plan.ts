@@ -63,6 +63,7 @@ export async function drawMarkedPlan(tools: JobTools, job: PlanJob): Promise<Byt
       const items = legendItems(tallyOf(sheet.doors, order), order.thresholds, hasRoute, wording);
       if (job.unplaced > 0) items.push({ text: t('exports.unplaced', { count: job.unplaced }) });
       const strip = drawLegend(pen, extent, items, titleFields(marked, sheet));
+      pen.finish();
       const paper = transformedBounds(toPage, { x: 0, y: 0, width: extent.width, height: extent.height + strip });
       page.node.set(PDFName.MediaBox, pdf.context.obj(paper));
       const { floorLabel, pages } = marked.plan;

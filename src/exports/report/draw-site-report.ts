@@ -88,5 +88,6 @@ export async function drawSiteReport(tools: JobTools, job: ReportJob): Promise<B
 
   drawReferences(report, [...open, ...settled], sections);
   drawFooters(report, title);
+  for (const pen of report.flow.pens) pen.finish();
   return document.save(`${job.order.name} – ${title}`);
 }

@@ -9,8 +9,8 @@ import type { PdfServices } from '../pdf/write-parts';
 
 const CROP_WIDTH_PX = 520;
 
-/** Enough to keep the engine's workers busy. */
-const AT_ONCE = 4;
+/** Each takes a worker, and each worker some 60 MB. */
+const AT_ONCE = 3;
 
 interface Recipe {
   name: string;

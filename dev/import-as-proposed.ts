@@ -1,5 +1,6 @@
 import { readOrder } from '../src/data/order-state';
 import { proposeSizeBasis } from '../src/domain/door-list/plan-import';
+import { AppError } from '../src/domain/errors';
 import { unwatched } from '../src/domain/task';
 import { wordingFor } from '../src/i18n/wording';
 import { importList } from '../src/lists/import-list';
@@ -29,5 +30,7 @@ export async function importListAsProposed(services: PlanServices, orderId: stri
   const sizeBasis = proposeSizeBasis(await readOrder(services.store, orderId), preview.layout.sizeKind);
   if (!sizeBasis)
     throw new Error(`${wording.t('listImport.chooseBasis')}\n${wording.t('listImport.chooseBasisMessage')}`);
-  await importList(services, orderId, preview, { mode: 'merge', sizeBasis, overwritten: new Set() }, unwatched);
+  const decisions = { mode: 'merge', sizeBasis, overwritten: new Set<string>() } as const;
+  const { pinningStopped } = await importList(services, orderId, preview, decisions, unwatched);
+  if (pinningStopped) throw new AppError(pinningStopped);
 }

@@ -6,7 +6,7 @@ import { stopIfCancelled, type Task } from '../domain/task';
  */
 export type Parcel<Item> = string & { readonly holds?: Item };
 
-export const ROWS_PER_PARCEL = 500;
+export const ROWS_PER_PARCEL = 250;
 
 export function pack<Item>(items: Item[]): Parcel<Item> {
   return JSON.stringify(items);

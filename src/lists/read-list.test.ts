@@ -66,7 +66,8 @@ test.each([
   expect(await outcomesOf(content)).toBe('T1 885x2010');
 });
 
-test('a column that counts the rows is not the door number', async () => {
+test('a column that counts the rows, or repeats a type, is not the door number', async () => {
+  expect((await read('No.,Door,W,H\n1,HM\n2,HM\n3,WD\n4,WD')).mapping).toMatchObject({ number: 0, type: 1 });
   expect(await outcomesOf('#,Number,W,H\n1,101,885,2010\n2,102,760,2010')).toBe('101 885x2010, 102 760x2010');
 });
 

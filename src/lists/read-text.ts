@@ -24,7 +24,10 @@ function* rowsIn(text: string, delimiter: Separator): Generator<Row> {
   let row = 0;
   // A quoted cell is one only if its mark follows the separator at once, and people type a space there.
   const closedUp = text.replace(new RegExp(`[${delimiter}] +(?="[^"])`, 'g'), delimiter);
-  for (const cells of streamCsvRows(closedUp, { delimiter })) yield rowOf(++row, (cells as string[]).map(unguarded));
+  for (const cells of streamCsvRows(closedUp, { delimiter })) {
+    row += 1;
+    if (cells.some(Boolean)) yield rowOf(row, (cells as string[]).map(unguarded));
+  }
 }
 
 export function readText(text: string, separator: Separator): Row[] {

@@ -105,7 +105,7 @@ export function importEdits(
         ...(!dequal(original, door.original) && { original }),
         ...(listIndex !== door.listIndex && { listIndex }),
         ...(door.dropped && { dropped: undefined }),
-        ...siteWorkAfter(update, decisions),
+        ...(nominal !== door.original.nominal && siteWorkAfter(update, decisions)),
       };
       return Object.keys(fields).length > 0 ? put('door', door.id, fields) : [];
     }),

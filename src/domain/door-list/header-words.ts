@@ -40,7 +40,6 @@ const MEANINGS = {
   number: /nummer|number|nr\b|(?:\b|(?<=door))(?:no|num)\b|#/,
   position: /\b(?:pos(?:itions?)?|item)(?=\b|n[ru])/,
   running: /\b(?:lfd|laufende)/,
-  unknown: /[a-z]/,
 };
 
 const NAMES = Object.keys(MEANINGS);
@@ -70,7 +69,10 @@ function plainWords(header: string): string {
 
 /** A header as the meanings of its words: "Rohbaumaß Breite [mm]" is "structural size width". */
 export function meaningOf(header: string): string {
-  return Array.from(plainWords(header).matchAll(ANY_WORD), (match) => NAMES[match.slice(1).findIndex(Boolean)])
+  // Each known word becomes its meaning's index. The letters that are left are the unknown words.
+  const marked = plainWords(header).replace(ANY_WORD, (_, ...groups: unknown[]) => ` ${groups.findIndex(Boolean)} `);
+  return (marked.match(/\d+|[a-z]+/g) ?? [])
+    .map((word) => NAMES[Number(word)] ?? 'unknown')
     .filter((name) => name !== 'filler')
     .filter((name, index, names) => name !== names[index - 1])
     .join(' ');

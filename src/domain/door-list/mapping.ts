@@ -73,10 +73,17 @@ export function fieldsNamedBy(cell: string): ListField[] {
 const countsRows = ({ cells }: Candidate) =>
   cells.length > 1 && cells.slice(0, 3).every((cell, index) => cell === String(index + 1));
 
+/** A bare "Door" heads the numbers in one list and, where its cells repeat, the types in another. */
+function candidateOf(header: string, index: number, cells: string[] = []): Candidate {
+  const meaning = meaningOf(header);
+  const repeats = cells.length > 2 && 2 * new Set(cells).size <= cells.length;
+  return { index, cells, meaning: meaning === 'door' && repeats ? 'door type' : meaning };
+}
+
 /** `samples` holds some cells of each column. */
 export function proposeMapping(headers: string[], samples: string[][]): Mapping {
   const candidates = headers
-    .map((header, index): Candidate => ({ index, meaning: meaningOf(header), cells: samples[index] ?? [] }))
+    .map((header, index) => candidateOf(header, index, samples[index]))
     .sort((a, b) => Number(countsRows(a)) - Number(countsRows(b)));
   const mapping: Mapping = proposeSizeColumns(candidates);
   for (const { field, meanings, suits } of RULES) {

@@ -1,3 +1,4 @@
+import { dequal } from 'dequal';
 import { NOMINAL_FIELDS, isAddedOnSite, nominalOf, type Door, type Nominal, type NominalField } from '../doors/door';
 import { normaliseNumber } from '../doors/number';
 import { activeDoors, hasSiteWork } from '../order/doors';
@@ -32,7 +33,10 @@ export function isUnknown(value: Nominal[NominalField] | undefined): boolean {
 }
 
 function updateOf(door: Door, listed: ListedDoor, mode: ImportMode): Update {
-  const [before, now] = [door.original.nominal, nominalOf(door)];
+  const before = door.original.nominal;
+  if (dequal(listed.nominal, before)) return { listed, door, nominal: before, changed: [], disputed: [] };
+
+  const now = nominalOf(door);
   const typedOnSite = isAddedOnSite(door);
   const nominal = NOMINAL_FIELDS.filter(
     (field) => (mode === 'merge' || typedOnSite) && isUnknown(listed.nominal[field]) && !isUnknown(before[field]),

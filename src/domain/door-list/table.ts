@@ -27,7 +27,7 @@ export interface Table {
 }
 
 export function rowOf(row: number, texts: (string | undefined)[]): Row {
-  const cells = Array.from(texts, (text) => text?.trim() ?? '');
+  const cells = [...texts].map((text) => text?.trim() ?? '');
   while (cells.at(-1) === '') cells.pop();
   return { row, cells };
 }

@@ -4,11 +4,11 @@ import { DIMENSIONS, POINTS, type Dimension, type Measurement } from '../../doma
 import { attachmentsOf, doorIdsInConflict } from '../../domain/order/doors';
 import type { OrderState } from '../../domain/order/state';
 import { openingOffset } from '../../domain/sizes/basis';
-import type { en } from '../../i18n/texts/list-export';
+import { TOPICS } from '../../i18n/i18n';
 import type { Wording } from '../../i18n/wording';
 import { tinted, type SheetCell } from './sheet';
 
-type ResultKey = keyof typeof en.column;
+type ResultKey = keyof typeof TOPICS.listExport.en.column;
 type Result = (door: Door, assessment: Assessment) => SheetCell;
 
 const joined = (parts: (string | false | null | undefined)[]) => parts.filter(Boolean).join(' | ');
@@ -16,15 +16,16 @@ const signed = (valueMm: number) => `${valueMm < 0 ? '−' : '+'} ${Math.abs(val
 
 /** What the site found, in the columns that follow the maker's. */
 export function resultColumns(state: OrderState, wording: Wording) {
-  const { t } = wording;
+  const { t, language } = wording;
+  // Looking each word up through `t` would take most of a large export's time.
+  const [words, own] = [TOPICS.door[language], TOPICS.listExport[language]];
   const { sizeBasis } = state.order;
   const offset = openingOffset(sizeBasis);
-  const basisName = t(`door.basis.${sizeBasis.kind}`);
+  const basisName = words.basis[sizeBasis.kind];
   const basis =
     offset.widthMm === 0 && offset.heightMm === 0
       ? basisName
       : t('listExport.basis', { name: basisName, width: signed(offset.widthMm), height: signed(offset.heightMm) });
-  const unmeasured = t('door.status.unmeasured');
 
   const measured =
     (dimension: Dimension): Result =>
@@ -39,14 +40,15 @@ export function resultColumns(state: OrderState, wording: Wording) {
   const points =
     (dimension: Dimension): Result =>
     (door) => {
-      const taken = POINTS[dimension].filter((point) => door[point]);
-      if (taken.length < 2) return '';
-      return joined(taken.map((point) => `${t(`door.point.${point}`)} ${door[point]?.valueMm ?? ''}`));
+      const taken = POINTS[dimension].flatMap((point) =>
+        door[point] ? `${words.point[point]} ${door[point].valueMm}` : [],
+      );
+      return taken.length > 1 ? joined(taken) : '';
     };
 
   function sourceOf({ source, origin }: Measurement): string {
-    const name = t(`door.source.${source}`);
-    return origin ? `${name} (${origin.doorNumber} ${t(`door.dimension.${origin.dimension}`)})` : name;
+    const name = words.source[source];
+    return origin ? `${name} (${origin.doorNumber} ${words.dimension[origin.dimension]})` : name;
   }
 
   const results: Record<ResultKey, Result> = {
@@ -63,18 +65,18 @@ export function resultColumns(state: OrderState, wording: Wording) {
       const inConflict = doorIdsInConflict(state).has(door.id);
       const level = assessment.status !== 'unmeasured' && assessment.status;
       const isOpen = assessment.incomplete || Boolean(door.obstacle ?? door.recheck);
-      const words = joined([
-        inConflict && t('door.conflict'),
-        level ? wording.status(assessment) : unmeasured,
-        DIMENSIONS.some((dimension) => assessment.findings[dimension]?.belowModular) && t('door.belowModular'),
-        door.obstacle && t(`door.obstacle.${door.obstacle}`),
-        door.recheck && t(`door.recheck.${door.recheck}`),
+      const marks = joined([
+        inConflict && words.conflict,
+        level ? wording.status(assessment) : words.status.unmeasured,
+        DIMENSIONS.some((dimension) => assessment.findings[dimension]?.belowModular) && words.belowModular,
+        door.obstacle && words.obstacle[door.obstacle],
+        door.recheck && words.recheck[door.recheck],
       ]);
-      return tinted(words, inConflict || level === 'error' ? 'error' : isOpen ? 'warning' : level);
+      return tinted(marks, inConflict || level === 'error' ? 'error' : isOpen ? 'warning' : level);
     },
     listing: (door) => {
-      if (door.dropped) return tinted(t('door.dropped'), 'error');
-      return isAddedOnSite(door) ? tinted(t('door.addedOnSite'), 'changed') : '';
+      if (door.dropped) return tinted(words.dropped, 'error');
+      return isAddedOnSite(door) ? tinted(words.addedOnSite, 'changed') : '';
     },
     source: (_, { findings }) => {
       const sources = DIMENSIONS.flatMap((dimension) => {
@@ -82,31 +84,29 @@ export function resultColumns(state: OrderState, wording: Wording) {
         return finding ? { dimension, name: sourceOf(finding.governing) } : [];
       });
       if (sources.every(({ name }) => name === sources[0]?.name)) return sources[0]?.name ?? '';
-      return joined(sources.map(({ dimension, name }) => `${t(`door.dimension.${dimension}`)}: ${name}`));
+      return joined(sources.map(({ dimension, name }) => `${words.dimension[dimension]}: ${name}`));
     },
     datum: (_, { findings }) => {
       const { reference, valueMm = 0 } = findings.height?.governing ?? {};
       if (!reference) return '';
-      return `${t(`door.datum.${reference.datum}`)}: ${reference.readingMm} ${signed(reference.offsetMm)} = ${valueMm}`;
+      return `${words.datum[reference.datum]}: ${reference.readingMm} ${signed(reference.offsetMm)} = ${valueMm}`;
     },
     basis: () => basis,
     changes: (door) => {
       const changes = changedFields(door).map(
-        (field) => `${t(`door.field.${field}`)}: ${wording.nominalChange(door, field)}`,
+        (field) => `${words.field[field]}: ${wording.nominalChange(door, field)}`,
       );
       return tinted(joined(changes), changes.length > 0 && 'changed');
     },
-    decision: (_, { acceptedReason }) => (acceptedReason ? `${t('listExport.accepted')}: ${acceptedReason}` : ''),
+    decision: (_, { acceptedReason }) => (acceptedReason ? `${own.accepted}: ${acceptedReason}` : ''),
     report: ({ reported, reportIssue, reportText }) =>
-      reported
-        ? [t(reportIssue ? 'listExport.issue' : 'listExport.reported'), reportText].filter(Boolean).join(': ')
-        : '',
+      reported ? [reportIssue ? own.issue : own.reported, reportText].filter(Boolean).join(': ') : '',
     notes: (door) => joined(attachmentsOf(state, door.id).map(({ text }) => text)),
   };
 
   const keys = Object.keys(results) as ResultKey[];
   return {
-    headers: keys.map((key) => t(`listExport.column.${key}`)),
+    headers: keys.map((key) => own.column[key]),
     cellsOf: (door: Door) => {
       const assessment = assess(door, state.order);
       return keys.map((key) => results[key](door, assessment));

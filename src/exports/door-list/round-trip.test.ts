@@ -12,6 +12,7 @@ import { activeDoors, doorByNumber } from '../../domain/order/doors';
 import { formatFeetAndInches as feet } from '../../domain/sizes/format';
 import { unwatched } from '../../domain/task';
 import { wordingFor } from '../../i18n/wording';
+import { guarded } from '../../lists/formula-guard';
 import { exportDoorList } from './export-door-list';
 
 const comma = (value) => String(value).replace('.', ',');
@@ -67,7 +68,11 @@ test('importing an export gives the same doors', { timeout: 60_000 }, async () =
 
   await fc.assert(
     fc.asyncProperty(orders, async ({ doors, found, notation: [headers, spell], delimiter, format, language }) => {
-      const rows = doors.map(({ number, listed }) => [number, listed.type, ...spell(listed.widthMm, listed.heightMm)]);
+      const rows = doors.map(({ number, listed }) => [
+        guarded(number),
+        listed.type,
+        ...spell(listed.widthMm, listed.heightMm),
+      ]);
       const { orderId, take } = await listOrder(tablet);
       await take(writeCsv([['Mark', 'Type', ...headers], ...rows], { delimiter }));
       const state = await editOrder(tablet.store, orderId, (before) => [

@@ -33,6 +33,11 @@ function lengthNumber(text: string, unit: Unit): number | undefined {
   return unit === 'mm' ? (figure.grouped ?? figure.value) : figure.value;
 }
 
+/** Excel calls a workbook damaged if one cell holds more. */
+const LONGEST_CELL = 32_767;
+
+const fitted = (text: string) => (text.length > LONGEST_CELL ? `${text.slice(0, LONGEST_CELL - 1)}…` : text);
+
 function widthFor(header: string, values: SheetValue[]): number {
   const texts = [...header.split(' '), ...values.slice(0, 1000).map(String)];
   return Math.min(50, 3 + Math.max(8, ...texts.map(({ length }) => length)));
@@ -53,7 +58,7 @@ export async function writeWorkbook({ name, columns, decimalMark, parcels }: She
   function cellOf(cell: SheetCell, column: number) {
     const written = valueOf(cell);
     const value =
-      typeof written === 'number' ? written : written ? (numberReaders[column]?.(written) ?? written) : null;
+      typeof written === 'number' ? written : written ? (numberReaders[column]?.(written) ?? fitted(written)) : null;
     const format = typeof value === 'string' ? TEXT : undefined;
     const style = typeof cell === 'object' ? { ...format, ...TINTS[cell.tint] } : format;
     return style ? { value, style } : value;

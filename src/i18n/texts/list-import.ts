@@ -11,6 +11,7 @@ export const en = {
   importing: 'Importing the door list',
   imported_one: '{{count}} door imported',
   imported_other: '{{count}} doors imported',
+  notPinned: 'The list is saved, but its doors are not yet placed on the plans. Importing it again places them.',
 
   file: 'File',
   sheet: 'Sheet',
@@ -33,6 +34,7 @@ export const en = {
   noColumn: 'No column',
   sharedCell: 'If both sizes stand in one cell, choose that column for width and for height.',
   unitOf: '{{field}}, unit',
+  whichUnit: 'Unit?',
   units: { mm: 'mm', cm: 'cm', m: 'm', in: 'inches', ft: 'feet', bySize: 'auto' },
   chooseBasis: 'Choose the size basis',
   chooseBasisMessage: 'The list gives the leaf, the frame or the clear passage. On site the wall opening is measured.',
@@ -88,10 +90,10 @@ export const en = {
 
   rejected_one: '{{count}} row rejected',
   rejected_other: '{{count}} rows rejected',
-  duplicates_one: '{{count}} duplicate',
-  duplicates_other: '{{count}} duplicates',
+  duplicates_one: '{{count}} duplicate left out',
+  duplicates_other: '{{count}} duplicates left out',
   showAll: 'Show all {{count}}',
-  duplicateOf: 'Same door number as row {{row}}, which is kept',
+  duplicateOf: 'Already in row {{row}}',
   reason: {
     noNumber: 'No door number',
     noWidth: 'No width',
@@ -115,7 +117,8 @@ export const en = {
   },
   apply: { merge: 'Merge lists', replace: 'Replace list' },
   applied: { merge: 'Lists merged', replace: 'List replaced' },
-  tally: '{{added}} added · {{changed}} changed · {{removed}} removed · {{same}} unchanged',
+  tally: { added: 'Added', changed: 'Changed', removed: 'Removed', same: 'Unchanged' },
+  doors: 'Doors',
   basisChanges: 'The size basis changes for every door',
   change: {
     kept: 'Removed, with site work ({{count}})',
@@ -144,6 +147,8 @@ export const de: typeof en = {
   importing: 'Türliste wird importiert',
   imported_one: '{{count}} Tür importiert',
   imported_other: '{{count}} Türen importiert',
+  notPinned:
+    'Die Liste ist gespeichert, ihre Türen sind aber noch nicht in den Plänen platziert. Ein erneuter Import holt das nach.',
 
   file: 'Datei',
   sheet: 'Tabellenblatt',
@@ -160,12 +165,13 @@ export const de: typeof en = {
   headerRow: 'Kopfzeile',
   noHeader: 'Keine Kopfzeile',
   row: 'Zeile {{row}}',
-  required: 'Nummer und Maße',
+  required: 'Nummer und Abmessungen',
   optional: 'Weitere Spalten',
   column: 'Spalte {{place}}',
   noColumn: 'Keine Spalte',
   sharedCell: 'Stehen beide Maße in einer Zelle, wählen Sie diese Spalte für Breite und Höhe.',
   unitOf: '{{field}}, Einheit',
+  whichUnit: 'Einheit?',
   units: { mm: 'mm', cm: 'cm', m: 'm', in: 'Zoll', ft: 'Fuß', bySize: 'auto' },
   chooseBasis: 'Wählen Sie den Maßbezug',
   chooseBasisMessage: 'Die Liste nennt Türblatt, Zarge oder lichten Durchgang. Vor Ort wird die Wandöffnung gemessen.',
@@ -222,10 +228,10 @@ export const de: typeof en = {
 
   rejected_one: '{{count}} Zeile abgelehnt',
   rejected_other: '{{count}} Zeilen abgelehnt',
-  duplicates_one: '{{count}} Duplikat',
-  duplicates_other: '{{count}} Duplikate',
+  duplicates_one: '{{count}} Duplikat ausgelassen',
+  duplicates_other: '{{count}} Duplikate ausgelassen',
   showAll: 'Alle {{count}} anzeigen',
-  duplicateOf: 'Gleiche Türnummer wie Zeile {{row}}, die übernommen wird',
+  duplicateOf: 'Schon in Zeile {{row}}',
   reason: {
     noNumber: 'Keine Türnummer',
     noWidth: 'Keine Breite',
@@ -251,7 +257,8 @@ export const de: typeof en = {
   },
   apply: { merge: 'Zusammenführen', replace: 'Liste ersetzen' },
   applied: { merge: 'Listen zusammengeführt', replace: 'Liste ersetzt' },
-  tally: '{{added}} neu · {{changed}} geändert · {{removed}} entfernt · {{same}} unverändert',
+  tally: { added: 'Neu', changed: 'Geändert', removed: 'Entfernt', same: 'Unverändert' },
+  doors: 'Türen',
   basisChanges: 'Der Maßbezug ändert sich für alle Türen',
   change: {
     kept: 'Entfernt, schon bearbeitet ({{count}})',

@@ -1,4 +1,10 @@
-import { isLengthField, LIST_UNITS, type LengthField, type ListField } from '../../domain/door-list/list';
+import {
+  isLengthField,
+  LIST_UNITS,
+  type LengthField,
+  type ListField,
+  type ListUnit,
+} from '../../domain/door-list/list';
 import { remapped, sharesSizeCell } from '../../domain/door-list/mapping';
 import { useWording } from '../../hooks/settings';
 import type { Wording } from '../../i18n/wording';
@@ -19,35 +25,50 @@ export function columnName({ layout }: ListPreview, column: number, t: Wording['
   return header === '' ? t('listImport.column', { place: column + 1 }) : header;
 }
 
-export function ColumnSettings(choosing: Choosing) {
-  const { t } = useWording();
-  const { preview } = choosing;
-  const columns = preview.examples.map((cells, column) => ({
-    value: column,
-    label: columnName(preview, column, t),
+function columnOptions(preview: ListPreview, t: Wording['t']): Option<number>[] {
+  return preview.examples.map((cells, value) => ({
+    value,
+    label: columnName(preview, value, t),
     detail: cells.join(' · '),
   }));
-  const orNone = [{ value: undefined, label: t('listImport.noColumn') }, ...columns];
+}
+
+export function RequiredColumns(choosing: Choosing) {
+  const { t } = useWording();
+  const options = columnOptions(choosing.preview, t);
   return (
-    <>
-      <Section title={t('listImport.required')}>
-        {REQUIRED.map((field) => (
-          <FieldSetting key={field} field={field} options={columns} {...choosing} />
-        ))}
-        {preview.problem?.kind === 'noSizeColumn' && (
-          <Text variant="small" colour="muted">
-            {t('listImport.sharedCell')}
-          </Text>
-        )}
-        <SizeBasisFields />
-      </Section>
-      <Section title={t('listImport.optional')}>
-        {OPTIONAL.map((field) => (
-          <FieldSetting key={field} field={field} options={orNone} {...choosing} />
-        ))}
-      </Section>
-    </>
+    <Section title={t('listImport.required')}>
+      {REQUIRED.map((field) => (
+        <FieldSetting key={field} field={field} options={options} {...choosing} />
+      ))}
+      {choosing.preview.problem?.kind === 'noSizeColumn' && (
+        <Text variant="small" colour="muted">
+          {t('listImport.sharedCell')}
+        </Text>
+      )}
+      <SizeBasisFields />
+    </Section>
   );
+}
+
+export function OptionalColumns(choosing: Choosing) {
+  const { t } = useWording();
+  const options = [{ value: undefined, label: t('listImport.noColumn') }, ...columnOptions(choosing.preview, t)];
+  return (
+    <Section title={t('listImport.optional')}>
+      {OPTIONAL.map((field) => (
+        <FieldSetting key={field} field={field} options={options} {...choosing} />
+      ))}
+    </Section>
+  );
+}
+
+/** "0,885 → 885 mm" or, while the column cannot be read, its first cells. */
+function exampleOf({ doors, mapping, examples }: ListPreview, field: LengthField): string | undefined {
+  const column = mapping[field];
+  if (column === undefined) return undefined;
+  const door = doors.find(({ nominal }) => nominal[field] !== null);
+  return door ? `${door.cells[column] ?? ''} → ${door.nominal[field] ?? ''} mm` : examples[column]?.join(' · ');
 }
 
 function FieldSetting({
@@ -60,7 +81,7 @@ function FieldSetting({
   const mapping = choices.mapping ?? preview.mapping;
   const column = mapping[field];
   const hasUnit = isLengthField(field) && column !== undefined && !(field === 'heightMm' && sharesSizeCell(mapping));
-  const example = isLengthField(field) && preview.doors.find(({ nominal }) => nominal[field] !== null);
+  const example = isLengthField(field) && exampleOf(preview, field);
   const choose = (chosen: number | undefined) => {
     // A unit was chosen for the column that the field is leaving.
     const units = Object.fromEntries(Object.entries(choices.units ?? {}).filter(([other]) => other !== field));
@@ -79,9 +100,9 @@ function FieldSetting({
         </Column>
         {hasUnit && <UnitSetting field={field} {...choosing} />}
       </Row>
-      {example && (
+      {Boolean(example) && (
         <Text variant="small" colour="muted">
-          {example.cells[preview.mapping[field] ?? -1]} → {example.nominal[field]} mm
+          {example}
         </Text>
       )}
     </Column>
@@ -92,12 +113,17 @@ function UnitSetting({ field, preview, choices, onChoose }: Choosing & { field: 
   const { t } = useWording();
   const canMix = field === 'widthMm' && sharesSizeCell(preview.mapping);
   const units = LIST_UNITS.filter((unit) => unit !== 'bySize' || canMix);
+  const options: Option<ListUnit | undefined>[] = units.map((value) => ({
+    value,
+    label: t(`listImport.units.${value}`),
+  }));
+  const undecided = preview.units[field] ? [] : [{ value: undefined, label: t('listImport.whichUnit') }];
   return (
     <Select
       compact
       hideLabel
       label={t('listImport.unitOf', { field: t(`door.field.${field}`) })}
-      options={units.map((unit) => ({ value: unit, label: t(`listImport.units.${unit}`) }))}
+      options={[...undecided, ...options]}
       value={preview.units[field]}
       onChange={(unit) => onChoose({ ...choices, units: { ...choices.units, [field]: unit } })}
     />

@@ -78,7 +78,7 @@ export function GroupedList({ label, groups, children }: { label: string; groups
 export function Entry({ name, beside, children }: { name: string; beside?: string; children?: ReactNode }) {
   const styles = useStyles();
   return (
-    <Column style={styles.row}>
+    <Column gap="xs" style={styles.row}>
       <Row wrap gap="none" justify="space-between">
         <Text variant="figure" style={styles.name}>
           {name}

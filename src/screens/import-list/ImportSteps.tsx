@@ -40,8 +40,11 @@ export function ImportSteps({ state: current, rereading, ...choosing }: Props) {
 
   const apply = useAction(async (decisions: ImportDecisions) => {
     const orderId = state.order.id;
-    await runTask(t('listImport.importing'), (task) => importList(services, orderId, preview, decisions, task));
-    toast(isFirst ? t('listImport.imported', { count }) : t(`listImport.applied.${decisions.mode}`));
+    const { pinningStopped } = await runTask(t('listImport.importing'), (task) =>
+      importList(services, orderId, preview, decisions, task),
+    );
+    if (pinningStopped) toast(`${t('listImport.notPinned')} ${t(`errors.${pinningStopped}`)}`, 'failure');
+    else toast(isFirst ? t('listImport.imported', { count }) : t(`listImport.applied.${decisions.mode}`));
     navigation.popTo('Order', { orderId, view: 'doors' });
   });
   const proceed = () => {

@@ -13,7 +13,7 @@ import { Page } from '../../ui/Screen';
 import { Tabs } from '../../ui/Tabs';
 import { useWide } from '../../ui/theme';
 import type { Choosing } from './choosing';
-import { ColumnSettings, columnName } from './ColumnSettings';
+import { columnName, OptionalColumns, RequiredColumns } from './ColumnSettings';
 import { FileSettings } from './FileSettings';
 import { PreviewNotices } from './PreviewNotices';
 import { PreviewRows } from './PreviewRows';
@@ -33,8 +33,9 @@ export function Preview({ onPickOther, ...choosing }: Choosing & { onPickOther: 
 
   const settings = (
     <Page>
-      {layout.columns.length > 0 && <ColumnSettings {...choosing} />}
+      {layout.columns.length > 0 && <RequiredColumns {...choosing} />}
       <FileSettings {...choosing} onPickOther={onPickOther} />
+      {layout.columns.length > 0 && <OptionalColumns {...choosing} />}
     </Page>
   );
   const mainColumns = [...new Set([mapping.number, mapping.widthMm, mapping.heightMm])];

@@ -1,22 +1,23 @@
 import { dequal } from 'dequal';
 import { useMemo, useState } from 'react';
-import { disputeKey, type ImportDecisions } from '../../domain/door-list/apply-import';
-import { IMPORT_MODES, planImport, summarise, type ImportMode, type Update } from '../../domain/door-list/plan-import';
-import { nominalOf, type NominalField } from '../../domain/doors/door';
+import type { ImportDecisions } from '../../domain/door-list/apply-import';
+import { IMPORT_MODES, planImport, summarise, type ImportMode } from '../../domain/door-list/plan-import';
 import type { OrderState } from '../../domain/order/state';
 import type { SizeBasis } from '../../domain/sizes/basis';
 import { useWording } from '../../hooks/settings';
 import type { ListPreview } from '../../lists/preview-list';
 import { Button } from '../../ui/Button';
 import { Choice } from '../../ui/Choice';
-import type { IconName } from '../../ui/Icon';
 import { Column } from '../../ui/layout';
 import { Notice } from '../../ui/Notice';
 import { Footer } from '../../ui/Screen';
+import { Fact, Facts, Section } from '../../ui/Section';
 import { Text } from '../../ui/Text';
-import { READING_WIDTH, type Colour } from '../../ui/theme';
-import { DoorEntry } from './DoorEntry';
-import { Entry, GroupedList, groupOf } from './GroupedList';
+import { READING_WIDTH } from '../../ui/theme';
+import { changeGroups } from './change-groups';
+import { GroupedList } from './GroupedList';
+
+const TALLIED = ['added', 'changed', 'removed', 'same'] as const;
 
 interface Props {
   state: OrderState;
@@ -28,7 +29,8 @@ interface Props {
 
 /** Merge or replace, with all that either would do. */
 export function ReviewChanges({ state, preview, sizeBasis, onBack, onApply }: Props) {
-  const { t, nominalValue } = useWording();
+  const wording = useWording();
+  const { t } = wording;
   const [mode, setMode] = useState<ImportMode>('merge');
   const [overwritten, setOverwritten] = useState<ReadonlySet<string>>(new Set());
   const { tally, ...summary } = useMemo(
@@ -36,49 +38,7 @@ export function ReviewChanges({ state, preview, sizeBasis, onBack, onApply }: Pr
     [state, preview, mode],
   );
 
-  function dispute({ door, nominal, field }: Update & { field: NominalField }) {
-    const key = disputeKey(door, field);
-    const others = [...overwritten].filter((other) => other !== key);
-    return (
-      <Entry name={door.number} beside={t(`door.field.${field}`)}>
-        <Choice
-          hideLabel
-          label={`${door.number}, ${t(`door.field.${field}`)}`}
-          options={[
-            { value: false, label: t('listImport.keepSite', { value: nominalValue(nominalOf(door), field) }) },
-            { value: true, label: t('listImport.takeList', { value: nominalValue(nominal, field) }) },
-          ]}
-          value={overwritten.has(key)}
-          onChange={(takesList) => setOverwritten(new Set(takesList ? [...others, key] : others))}
-        />
-      </Entry>
-    );
-  }
-
-  function change({ door, nominal, changed }: Update) {
-    const lineOf = (field: NominalField) =>
-      `${t(`door.field.${field}`)}: ${nominalValue(nominalOf(door), field)} → ${nominalValue(nominal, field)}`;
-    return <Entry name={door.number}>{changed.map(lineOf).join('\n')}</Entry>;
-  }
-
-  const heading = (part: keyof typeof summary, icon: IconName, colour: Colour) => ({
-    title: t(`listImport.change.${part}`, { count: summary[part].length }),
-    icon,
-    colour,
-  });
-  const groups = [
-    groupOf(heading('kept', 'alert', 'warning'), summary.kept, ({ number }) => (
-      <Entry name={number}>{t('listImport.keptDetail')}</Entry>
-    )),
-    groupOf(heading('disputed', 'call-split', 'warning'), summary.disputed, dispute),
-    groupOf(heading('removed', 'minus-circle', 'error'), summary.removed, (door) => (
-      <DoorEntry number={door.number} nominal={nominalOf(door)} />
-    )),
-    groupOf(heading('changed', 'pencil', 'blue'), summary.changed, change),
-    groupOf(heading('added', 'plus-circle', 'ok'), summary.added, ({ number, nominal }) => (
-      <DoorEntry number={number} nominal={nominal} />
-    )),
-  ];
+  const groups = changeGroups(summary, overwritten, setOverwritten, wording);
   const basisChange = [state.order.sizeBasis, sizeBasis].map(({ kind }) => t(`door.basis.${kind}`)).join(' → ');
 
   return (
@@ -95,9 +55,13 @@ export function ReviewChanges({ state, preview, sizeBasis, onBack, onApply }: Pr
             <Text variant="small" colour="muted">
               {t(`listImport.modeDetail.${mode}`)}
             </Text>
-            <Text variant="strong" role="status">
-              {t('listImport.tally', tally)}
-            </Text>
+            <Section rows title={t('listImport.doors')}>
+              <Facts>
+                {TALLIED.map((part) => (
+                  <Fact key={part} label={t(`listImport.tally.${part}`)} value={String(tally[part])} />
+                ))}
+              </Facts>
+            </Section>
             {!dequal(sizeBasis, state.order.sizeBasis) && (
               <Notice tone="warning" title={t('listImport.basisChanges')} message={basisChange} />
             )}

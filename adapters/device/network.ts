@@ -1,12 +1,12 @@
 import { File } from 'expo-file-system';
 import type { Network } from '../../src/handover/network';
 import { download } from '../http/download';
-import { postJson, textReply } from '../http/upload';
+import { textReply, upload } from '../http/upload';
 
 export function createDeviceNetwork(): Network {
   return {
     get: download,
-    postJson,
+    postJson: (url, json, watch) => upload('POST', url, json, watch),
     async putFile(url, { uri }, { signal, onProgress }) {
       const { status, body } = await new File(uri).upload(url, {
         httpMethod: 'PUT',

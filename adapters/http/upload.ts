@@ -1,4 +1,4 @@
-import type { Network, Reply, Watch } from '../../src/handover/network';
+import type { Reply, Watch } from '../../src/handover/network';
 
 export function textReply(status: number, text: string): Reply {
   return { status, body: new TextEncoder().encode(text) };
@@ -19,13 +19,8 @@ export function upload(
     for (const failure of ['error', 'abort', 'timeout']) request.addEventListener(failure, fail);
     signal.addEventListener('abort', () => request.abort());
     request.open(method, url);
-    request.setRequestHeader(
-      'Content-Type',
-      typeof body === 'string' ? 'application/json' : 'application/octet-stream',
-    );
+    request.setRequestHeader('Content-Type', method === 'POST' ? 'application/json' : 'application/octet-stream');
     if (signal.aborted) fail();
     else request.send(body);
   });
 }
-
-export const postJson: Network['postJson'] = (url, json, watch) => upload('POST', url, json, watch);

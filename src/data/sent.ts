@@ -4,7 +4,7 @@ import { refreshOrderList } from './order-list';
 import { orders } from './schema';
 import type { Store } from './store';
 
-interface Share {
+export interface Share {
   code: string;
   expiresAt: number;
 }

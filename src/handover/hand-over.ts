@@ -1,5 +1,6 @@
+import { noop } from '@tanstack/react-query';
 import { fitsOneHandover, LIMITS } from '../../contract/limits';
-import { markSent } from '../data/sent';
+import { markSent, type Share } from '../data/sent';
 import { AppError } from '../domain/errors';
 import { sha256Of } from '../domain/order/files';
 import { partOf, type Task } from '../domain/task';
@@ -46,7 +47,7 @@ async function begin(
 }
 
 /** Uploads the order. Its code is given, and noted on the order, only once everything has arrived. */
-export async function handOver(services: HandOverServices, orderId: string, task: Task): Promise<string> {
+export async function handOver(services: HandOverServices, orderId: string, task: Task): Promise<Share> {
   const server = await chosenServer(services, task);
   const parcel = await packOrder(services, orderId, partOf(task, 0, 0.05));
   if (!fitsOneHandover(parcel.files)) throw new AppError('handoverTooLarge');
@@ -57,6 +58,7 @@ export async function handOver(services: HandOverServices, orderId: string, task
   await transferAll(files, partOf(task, 0.05, 1), (file, watch) => server.upload(code, file, watch));
 
   await rememberCode(services.store, { orderId, code, expiresAt });
-  await markSent(services.store, orderId, parcel.state.revision, { code, expiresAt });
-  return code;
+  // A tablet whose storage is full must still get its work out.
+  await markSent(services.store, orderId, parcel.state.revision, { code, expiresAt }).catch(noop);
+  return { code, expiresAt };
 }

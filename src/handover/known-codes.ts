@@ -1,3 +1,4 @@
+import { noop } from '@tanstack/react-query';
 import { z } from 'zod';
 import { readPreference, updatePreference } from '../data/preferences';
 import type { Store } from '../data/store';
@@ -20,8 +21,9 @@ export async function knownCodes(store: Store, orderId: string): Promise<KnownCo
   return (await readPreference(store, KNOWN_CODES)).filter((known) => known.orderId === orderId);
 }
 
+/** It only saves uploads, so it never fails a handover. */
 export async function rememberCode(store: Store, known: KnownCode): Promise<void> {
   await updatePreference(store, KNOWN_CODES, (all) =>
     [known, ...all.filter(({ code }) => code !== known.code)].slice(0, CODES_KEPT),
-  );
+  ).catch(noop);
 }

@@ -107,6 +107,6 @@ export async function receiveByCode(
     { payload, files, read: (name, watch) => server.download(code, name, watch) },
     task,
   );
-  await rememberCode(services.store, { orderId: receipt.orderId, code, expiresAt: Date.parse(expiresAt) }).catch(noop);
+  await rememberCode(services.store, { orderId: receipt.orderId, code, expiresAt: Date.parse(expiresAt) });
   return receipt;
 }

@@ -27,7 +27,7 @@ export function serverAt(address: string | null, network: Network, task: Pick<Ta
 
   const line = new PQueue();
   const withRetries = <Result>(attempt: () => Promise<Result>) =>
-    pRetry(() => line.add(attempt), {
+    pRetry((attemptNumber) => line.add(attempt, { priority: attemptNumber }), {
       retries: 3,
       minTimeout: 500,
       shouldRetry: ({ error }) => WORTH_A_RETRY.includes(errorCodeOf(error)),

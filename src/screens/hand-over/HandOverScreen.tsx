@@ -24,7 +24,6 @@ export function HandOverScreen({ state: { order, revision } }: OrderScreenProps<
   const runTask = useRunTask();
   const confirm = useConfirm();
   const { data: last, dataUpdatedAt: now } = useQuery({ ...lastCodeQuery(store, order.id), throwOnError: true });
-  const upToDate = last?.revision === revision;
 
   const upload = useMutation({
     mutationFn: () => runTask(t('handover.uploading'), (task) => handOver(services, order.id, task)),
@@ -44,7 +43,8 @@ export function HandOverScreen({ state: { order, revision } }: OrderScreenProps<
   });
 
   // An earlier code beside a failure could be taken for this try's.
-  const shown = last && (upload.isSuccess || (upload.isIdle && last.expiresAt > now)) && last;
+  const shown = upload.isIdle && last && last.expiresAt > now ? last : upload.data;
+  const upToDate = upload.isSuccess || last?.revision === revision;
   return (
     <Screen title={t('handover.title')} subtitle={order.name}>
       <Page>

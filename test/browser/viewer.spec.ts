@@ -4,7 +4,7 @@ import { expect, test } from '@playwright/test';
 import { readFileSync } from 'node:fs';
 import sharp from 'sharp';
 import { importList, listOf } from './steps/lists';
-import { button, createOrder, select, text } from './steps/orders';
+import { button, createOrder, openView, select, text } from './steps/orders';
 import { importPlan } from './steps/plans';
 import { openDoor, typeValue } from './steps/position';
 import { startBrowser } from './steps/profile';
@@ -127,7 +127,7 @@ test('every way of zooming and panning keeps the pins on their tags, and an A0 s
 test('a pin shows and opens its door, and is found, moved, removed and placed again', async ({ page }) => {
   const plan = await planOf([NINE, [10, 11]]);
   await createOrder(page);
-  await importList(page, listOf(12));
+  await importList(page, listOf(13));
   await importPlan(page, plan);
   await openDoor(page, 'T-11');
   await typeValue(page, 'Width', 915);
@@ -150,6 +150,8 @@ test('a pin shows and opens its door, and is found, moved, removed and placed ag
   await button(page, 'Place T-12').press('Enter');
   await button(page, 'Place at the cross').press('Enter');
   await expectPinAt(page, 'T-12', { x: 0.5, y: 0.5 });
+  await dragMouse(page, await middleOf(button(page, 'Place T-13')), await pointOf(page, { x: 0.6, y: 0.9 }));
+  await expectPinAt(page, 'T-13', { x: 0.6, y: 0.9 });
   await button(page, 'Done').click();
 
   await button(page, 'Open original').click();
@@ -159,6 +161,26 @@ test('a pin shows and opens its door, and is found, moved, removed and placed ag
   await button(page, 'Back').click();
   await pin(page, 'T-02').click();
   await expect(page.getByRole('heading', { name: 'T-02' })).toBeVisible();
+});
+
+test('the Plan screen shows the route, and asks where an unplaced door is', async ({ page }) => {
+  await createOrder(page);
+  await importList(page, listOf(10));
+  await importPlan(page, await planOf([NINE]));
+  await openView(page, 'Route');
+  await button(page, 'Plan route').click();
+  await pin(page, 'T-03').click();
+  await expect(pin(page, 'T-03')).toHaveAccessibleName('T-03, Unmeasured, stop 1');
+
+  await openDoor(page, 'T-10');
+  await button(page, 'Show on plan').click();
+  await expect(text(page, 'Tap the plan where T-10 is.')).toBeVisible();
+  await page.mouse.click(...Object.values(await pointOf(page, { x: 0.1, y: 0.9 })));
+  await expectPinAt(page, 'T-10', { x: 0.1, y: 0.9 });
+  await button(page, 'Whole page').click();
+  await expect(pin(page, 'T-03')).toHaveAccessibleName('T-03, Unmeasured, stop 1');
+  await page.getByRole('checkbox', { name: 'Show route' }).click();
+  await expect(pin(page, 'T-03')).toHaveAccessibleName('T-03, Unmeasured');
 });
 
 test('a dead engine gives a message and a way on', async ({ page }) => {

@@ -32,13 +32,17 @@ export function ComparisonView({ state, comparison, arrangement }: Props) {
   const [oldPlan, newPlan] = [pair?.before, pair?.after].map((sheet) => sheet && state.plans.get(sheet.planId));
   const orderId = state.order.id;
 
+  /** For a change on a sheet that only one of the versions has. */
+  function openAlone({ number, before, after }: DoorChange): void {
+    const { planId, page } = after ?? before ?? {};
+    navigation.navigate('Plan', { orderId, planId, page, doorId: doorByNumber(state, number)?.id });
+  }
+
   function goTo(change: DoorChange): void {
     const showing = pairShowing(pairs, change);
     setVisit({ change });
-    if (showing) return setPair(showing);
-    // Its sheet is in one version only.
-    const { planId, page } = change.after ?? change.before ?? {};
-    navigation.navigate('Plan', { orderId, planId, page, doorId: doorByNumber(state, change.number)?.id });
+    if (showing) setPair(showing);
+    else openAlone(change);
   }
 
   const nameOf = ({ planId, page }: SheetRef) =>

@@ -6,6 +6,9 @@ import type { Viewport } from './use-viewport';
 
 const Unscaled = createContext<AnimatedStyle<ViewStyle> | null>(null);
 
+/** Devices look for a touched child only as far outside its parent as it lay at the last layout, and a zoom is no layout. */
+const PASS_TOUCHES = { pointerEvents: 'box-none', hitSlop: 1_000_000 } as const;
+
 /** The camera's transform. Its children are laid out in the page's points and move as one. */
 export function OnSheet({ viewport: { live, frame }, children }: { viewport: Viewport; children: ReactNode }) {
   const scale = useDerivedValue(() => dpPerPt(live.get(), frame));
@@ -16,9 +19,9 @@ export function OnSheet({ viewport: { live, frame }, children }: { viewport: Vie
   const scaled = useAnimatedStyle(() => ({ transform: [{ scale: scale.get() }] }));
   const unscaled = useAnimatedStyle(() => ({ transform: [{ scale: 1 / scale.get() }] }));
   return (
-    <Animated.View pointerEvents="box-none" style={[styles.moved, moved]}>
+    <Animated.View {...PASS_TOUCHES} style={[styles.moved, moved]}>
       <Animated.View
-        pointerEvents="box-none"
+        {...PASS_TOUCHES}
         style={[styles.origin, { width: frame.widthPt, height: frame.heightPt }, scaled]}
       >
         <Unscaled value={unscaled}>{children}</Unscaled>
@@ -42,8 +45,13 @@ export function AtPoint({
   children: ReactNode;
 }) {
   return (
-    <View style={[styles.origin, { zIndex: onTop ? 1 : 0, transform: [{ translateX: xPt }, { translateY: yPt }] }]}>
-      <Animated.View style={[styles.origin, use(Unscaled)]}>{children}</Animated.View>
+    <View
+      {...PASS_TOUCHES}
+      style={[styles.origin, { zIndex: onTop ? 1 : 0, transform: [{ translateX: xPt }, { translateY: yPt }] }]}
+    >
+      <Animated.View {...PASS_TOUCHES} style={[styles.origin, use(Unscaled)]}>
+        {children}
+      </Animated.View>
     </View>
   );
 }

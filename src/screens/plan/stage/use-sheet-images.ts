@@ -48,14 +48,16 @@ export function useSheetImages(
     useMemo(() => (isSuccess ? { orderId, file, page, ...NEXT_TO_NOTHING } : null), [isSuccess, orderId, file, page]),
   );
 
+  // On a full disk there is no overview, and the plan is shown all the same.
+  const servedPx = stored.isError ? 0 : overviewPx * OVERVIEW_SERVES_UP_TO;
   const wanted = useMemo(() => {
     const { width, height } = sheetBox(settled, frame);
-    if (width * frame.pixelRatio <= overviewPx * OVERVIEW_SERVES_UP_TO) return null;
+    if (width * frame.pixelRatio <= servedPx) return null;
     const box = visibleBox(settled, frame, 0);
     const region = { x: box.left / width, y: box.top / height, width: box.width / width, height: box.height / height };
     const widthPx = Math.round(box.width * frame.pixelRatio);
     return { orderId, file, page, tint, over, region, widthPx, box, scale: dpPerPt(settled, frame) };
-  }, [orderId, file, page, tint, over, overviewPx, settled, frame]);
+  }, [orderId, file, page, tint, over, servedPx, settled, frame]);
   const sharp = usePicture(wanted);
 
   return {

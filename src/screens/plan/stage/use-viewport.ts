@@ -1,4 +1,4 @@
-import { useCallback, useEffectEvent, useLayoutEffect, useMemo, useRef, useState } from 'react';
+import { useCallback, useLayoutEffect, useMemo, useState } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { Easing, useSharedValue, withTiming, type SharedValue } from 'react-native-reanimated';
 import { focusedOn, type Camera, type Frame, type PagePoint } from '../../../domain/viewer/camera';
@@ -51,19 +51,15 @@ export function useViewport({ widthPt, heightPt }: PageSize, focus?: Focus): Vie
     setHeight(size.height);
   }, []);
 
-  const measured = width > 0;
-  const shown = useRef(false);
-  const follow = useEffectEvent(() => {
-    if (!focus) return;
-    const camera = focusedOn(settled, frame, focus);
-    if (!shown.current) live.set({ ...camera });
-    glideTo(camera);
-  });
+  const [visit, setVisit] = useState<{ key: unknown; camera?: Camera; isFirst: boolean }>();
+  if (width > 0 && (!visit || visit.key !== focus?.key)) {
+    const camera = focus && focusedOn(settled, frame, focus);
+    setVisit({ key: focus?.key, camera, isFirst: !visit });
+    if (camera) settle(camera);
+  }
   useLayoutEffect(() => {
-    if (!measured) return;
-    follow();
-    shown.current = true;
-  }, [measured, focus?.key]);
+    if (visit?.camera) live.set(visit.isFirst ? visit.camera : withTiming({ ...visit.camera }, GLIDE));
+  }, [visit, live]);
 
   return useMemo(() => ({ frame, live, settled, settle, glideTo, resize }), [frame, live, settled, glideTo, resize]);
 }

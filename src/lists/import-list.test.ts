@@ -30,6 +30,17 @@ test('the same list again changes nothing', async () => {
   expect(await take(FIRST, { mode: 'replace' })).toBe(before);
 });
 
+test('an import that is cancelled halfway saves nothing', async () => {
+  const { state, take } = await imported();
+  const before = await state();
+  const controller = new AbortController();
+  const task = { signal: controller.signal, report: ({ fraction }) => fraction > 0 && controller.abort() };
+  const long = list(...Array.from({ length: 1100 }, (_, door) => `N${door};;885;2010`));
+  await expect(take(long, { task })).rejects.toMatchObject({ code: 'cancelled' });
+  expect(await state()).toBe(before);
+  expect((await take(list('N0;;885;2010'))).doors.size).toBe(4);
+});
+
 test('merging adds and updates, removes nothing, and a blank cell erases nothing', async () => {
   const { take, review } = await imported();
   const second = list('t1;;900;2010;', 'T4;Glas;760;2010;0');

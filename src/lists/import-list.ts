@@ -1,7 +1,7 @@
 import { editOrder } from '../data/write-order';
 import { importEdits, type ImportDecisions } from '../domain/door-list/apply-import';
 import { errorCodeOf, type ErrorCode } from '../domain/errors';
-import { partOf, stopIfCancelled, type Task } from '../domain/task';
+import { partOf, type Task } from '../domain/task';
 import { matchPlans, type PlanServices } from '../plans/match-plans';
 import { rememberChoices } from './memory';
 import type { ListPreview } from './preview-list';
@@ -21,8 +21,12 @@ export async function importList(
 ): Promise<{ pinningStopped?: ErrorCode }> {
   const { store } = services;
   await rememberChoices(store, preview.signature, preview.choices);
-  stopIfCancelled(task);
-  await editOrder(store, orderId, (state) => importEdits(state, preview, decisions, store.newId()));
+  await editOrder(
+    store,
+    orderId,
+    (state) => importEdits(state, preview, decisions, store.newId()),
+    partOf(task, 0, SAVING_SHARE),
+  );
   return matchPlans(services, orderId, partOf(task, SAVING_SHARE, 1)).then(
     () => ({}),
     (error: unknown) => ({ pinningStopped: errorCodeOf(error) }),

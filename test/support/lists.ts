@@ -13,12 +13,12 @@ export async function listOrder(tablet) {
     typeof list === 'string' ? tablet.files.write('picked', 'list.csv', Buffer.from(list)) : list;
   const preview = async (list, choices) => previewList(tablet, await fileOf(list), choices);
 
-  async function take(list, { choices, overwritten, ...decided } = {}) {
+  async function take(list, { choices, overwritten, task = unwatched, ...decided } = {}) {
     const previewed = await preview(list, choices);
     if (previewed.problem) throw new Error(previewed.problem.kind);
     const sizeBasis = proposeSizeBasis(await state(), previewed.layout.sizeKind);
     const decisions = { mode: 'merge', sizeBasis, overwritten: new Set(overwritten), ...decided };
-    await importList(tablet, orderId, previewed, decisions, unwatched);
+    await importList(tablet, orderId, previewed, decisions, task);
     return state();
   }
   return { orderId, state, preview, take };

@@ -1,5 +1,7 @@
 import fc from 'fast-check';
+import initSqlJs from 'sql.js';
 import { expect, test } from 'vitest';
+import { sqlOver } from '../../../dev/node/sql';
 import { createNodeTablet } from '../../../dev/node/tablet';
 import { measured, newOrder, NOMINAL } from '../../../test/support/tablet';
 import { readAllChanges } from '../../data/changes';
@@ -65,10 +67,11 @@ function decide({ act, pick }, state, serial) {
   return { edits: choose(state, conflict, chosen.value), givesUp };
 }
 
-async function play(steps) {
+async function play(steps, databases) {
   let clock = 0;
-  const newTablet = () => createNodeTablet('', { now: () => clock });
-  const tablets = [await newTablet(), await newTablet(), await newTablet()];
+  const [fresh, ...tablets] = await Promise.all(
+    databases.map((database) => createNodeTablet('', { sql: sqlOver(database), now: () => clock })),
+  );
   const orderId = (await newOrder(tablets[0], { 'T-1': {} })).order.id;
   const pass = async (from, to) => receiveChanges(to.store, orderId, await partsOf(from, orderId));
   for (const other of tablets) await pass(tablets[0], other);
@@ -88,26 +91,24 @@ async function play(steps) {
       for (const work of givesUp) owed.delete(work);
     }
   }
-  return { orderId, tablets, owed, newTablet };
+  return { orderId, tablets, owed, fresh };
 }
 
 const comparable = (state) => ({ ...state, conflicts: new Set(state.conflicts) });
 
 test('merging is the same in any order, changes nothing when repeated, and loses nothing', async () => {
+  const { Database } = await initSqlJs();
   let conflictCount = 0;
   const property = fc.asyncProperty(histories, async (steps) => {
-    const { orderId, tablets, owed, newTablet } = await play(steps);
+    const databases = Array.from({ length: 4 }, () => new Database());
+    const { orderId, tablets, owed, fresh } = await play(steps, databases);
     const [a, b, c] = await Promise.all(tablets.map((one) => partsOf(one, orderId)));
     const merge = async ({ store }, ...handovers) => {
       for (const parts of handovers) await receiveChanges(store, orderId, parts);
       return readOrder(store, orderId);
     };
     const merged = await merge(tablets[0], b, c);
-    for (const other of [
-      await merge(tablets[1], c, a),
-      await merge(tablets[2], b, a),
-      await merge(await newTablet(), c, a, b),
-    ])
+    for (const other of [await merge(tablets[1], c, a), await merge(tablets[2], b, a), await merge(fresh, c, a, b)])
       expect(comparable(other)).toEqual(comparable(merged));
 
     expect(await merge(tablets[0], a, c, b, await partsOf(tablets[1], orderId))).toBe(merged);
@@ -115,6 +116,7 @@ test('merging is the same in any order, changes nothing when repeated, and loses
     const kept = [...merged.doors.values()].flatMap((door) => workOn(merged, door));
     expect(kept).toEqual(expect.arrayContaining([...owed]));
     conflictCount += merged.conflicts.length;
+    for (const database of databases) database.close();
   });
   await fc.assert(property, { seed: 6, numRuns: Number(process.env.MERGE_RUNS ?? 60) });
   expect(conflictCount).toBeGreaterThan(20);

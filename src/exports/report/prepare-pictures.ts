@@ -9,8 +9,11 @@ import type { PdfServices } from '../pdf/write-parts';
 
 const CROP_WIDTH_PX = 520;
 
-/** Each takes a worker, and each worker some 60 MB. */
-const AT_ONCE = 3;
+/** Each takes a worker, with its memory. */
+const MADE_AT_ONCE = 3;
+
+/** More than are being made, so that no worker waits while files are found and written. */
+const UNDER_WAY = 10;
 
 interface Recipe {
   name: string;
@@ -43,11 +46,17 @@ export async function preparePictures(services: PdfServices, part: ReportPart, {
   const { files } = services;
   const folder = part.order.id;
   const recipes = recipesFor(services, part);
+  const workers = new PQueue({ concurrency: MADE_AT_ONCE });
   let done = 0;
 
   async function madeAnew({ name, original, make }: Recipe): Promise<LocalFile | null> {
     const source = await files.find(folder, original);
-    return source && files.write(folder, name, await make(source.uri));
+    if (!source) return null;
+    const jpeg = await workers.add(() => {
+      stopIfCancelled(task);
+      return make(source.uri);
+    });
+    return files.write(folder, name, jpeg);
   }
 
   async function prepare(recipe: Recipe): Promise<LocalFile | null> {
@@ -58,7 +67,7 @@ export async function preparePictures(services: PdfServices, part: ReportPart, {
     return picture;
   }
 
-  const queue = new PQueue({ concurrency: AT_ONCE });
+  const queue = new PQueue({ concurrency: UNDER_WAY });
   const prepared = await queue.addAll(recipes.map((recipe) => () => prepare(recipe))).finally(() => queue.clear());
   const pictures = prepared.filter((picture) => picture !== null);
   return { pictures, missing: recipes.length - pictures.length };

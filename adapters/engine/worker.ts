@@ -8,7 +8,8 @@ import type { PageFunctions } from './web-workers';
 
 async function read(uri: string, failure: ErrorCode): Promise<Bytes> {
   try {
-    const content = await page.open(uri);
+    // Through the page, a blob would be copied once more for each worker.
+    const content = await (uri.startsWith('blob:') ? fetch(uri) : page.open(uri));
     if (content) return new Uint8Array(await content.arrayBuffer());
   } catch (cause) {
     throw new AppError(cause instanceof RangeError ? 'engineStopped' : failure, { cause });

@@ -11,12 +11,15 @@ import { traceStrokes } from './strokes';
 /** A door's number can be its room's too, on two drawings of the sheet. A figure that recurs more often is a dimension. */
 const MOST_REPEATS = 5;
 
+const LARGEST_TYPE_PT = 30;
+
+/** A letter or two, or a short number that is no length in feet, no area and no remark. */
+function readsLikeTag({ text }: Phrase): boolean {
+  return /^\p{Lu}{1,2}$/u.test(text) || (text.length <= 14 && /\d/.test(text) && !/['"²]| .* |\p{L}{4}/u.test(text));
+}
+
 function possibleTags(phrases: Phrase[]): Phrase[] {
-  const short = phrases.filter(
-    ({ text }) =>
-      /^\p{Lu}{1,2}$/u.test(text) ||
-      (text.length <= 14 && /^[^'"²]*\d[^'"²]*$/.test(text) && !/ .* |\p{L}{4}/u.test(text)),
-  );
+  const short = phrases.filter((phrase) => phrase.sizePt < LARGEST_TYPE_PT && readsLikeTag(phrase));
   return [...groupBy(short, ({ text }) => text)].flatMap(([text, same]) =>
     same.length > MOST_REPEATS && text.length > 2 && isPlainFigure(text) ? [] : same,
   );

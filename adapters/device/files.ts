@@ -1,12 +1,15 @@
 import { randomUUID } from 'expo-crypto';
 import { Directory, File, FileMode, Paths } from 'expo-file-system';
+import { readDirectoryAsync } from 'expo-file-system/legacy';
 import { AppError } from '../../src/domain/errors';
 import type { FileStore, LocalFile } from '../../src/ports';
 
 const root = () => new Directory(Paths.document, 'files');
 const fileAt = (folder: string, name: string) => new File(root(), folder, name);
-const namesIn = (directory: Directory) => (directory.exists ? directory.list().map((entry) => entry.name) : []);
 const located = ({ uri, size }: File, name: string): LocalFile => ({ uri, name, size });
+
+/** `Directory.list` would hold the UI thread while it builds an object for each of thousands of photos. */
+const namesIn = async (directory: Directory) => (directory.exists ? readDirectoryAsync(directory.uri) : []);
 
 /** expo-file-system answers at once and throws; the port promises and rejects. */
 const promised = <Result>(work: () => Result): Promise<Result> => Promise.resolve().then(work);
@@ -46,9 +49,9 @@ export const deviceFiles: FileStore = {
       handle.close();
     }
   },
-  list: (folder) => promised(() => namesIn(new Directory(root(), folder))),
+  list: (folder) => namesIn(new Directory(root(), folder)),
   modifiedAt: (folder, name) => promised(() => fileAt(folder, name).info().modificationTime ?? 0),
-  folders: () => promised(() => namesIn(root())),
+  folders: () => namesIn(root()),
   remove: (folder, name) =>
     promised(() => {
       const entry = name ? fileAt(folder, name) : new Directory(root(), folder);

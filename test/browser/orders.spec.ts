@@ -1,5 +1,6 @@
 import { expect, test } from '@playwright/test';
 import { DEV_ROOT } from './addresses';
+import { importList, listOf } from './steps/lists';
 import { button, createOrder, dialog, doorRow, loadSampleOrder, select, text } from './steps/orders';
 
 test('Acceptance check 1: Empty start', { tag: '@phone' }, async ({ page }) => {
@@ -37,6 +38,20 @@ test('a second tab says that the app is open, and starts once the first is close
   await page.close();
   await button(second, 'Try again').click();
   await expect(text(second, 'Town hall')).toBeVisible();
+});
+
+test('a long list keeps its place, and draws no more rows, while a door covers it', async ({ page }) => {
+  await createOrder(page);
+  await importList(page, listOf(500));
+  await doorRow(page, 'T-01').hover();
+  await page.mouse.wheel(0, 62 * 100);
+  await doorRow(page, 'T-105').click();
+  await button(page, 'Add note').waitFor();
+  expect(await page.getByText(/^T-\d+$/).count()).toBeLessThan(80);
+  await button(page, 'Back').click();
+  await expect(doorRow(page, 'T-105')).toBeInViewport();
+  await page.getByRole('searchbox').fill('T-1');
+  await expect(doorRow(page, 'T-10')).toBeInViewport();
 });
 
 test.describe(() => {

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { useCallback, useDeferredValue, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { DOOR_FILTERS, searchDoors, type DoorFilter } from '../../domain/doors/filters';
@@ -7,6 +6,7 @@ import type { OrderState } from '../../domain/order/state';
 import { Button, IconButton } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
 import { Column, Row, Rule } from '../../ui/layout';
+import { LongList } from '../../ui/LongList';
 import { TextField } from '../../ui/TextField';
 import { useStack } from '../shell/routes';
 import { AddDoorDialog } from './AddDoorDialog';
@@ -63,12 +63,11 @@ export function DoorsView({ state, onImport }: { state: OrderState; onImport: ()
             </EmptyState>
           ) : (
             <Column grow role="group" aria-label={t('orders.view.doors')}>
-              <FlashList
+              <LongList
+                question={`${filter} ${search}`}
                 data={doors}
                 extraData={state}
                 keyExtractor={(door) => door.id}
-                keyboardShouldPersistTaps="handled"
-                maintainVisibleContentPosition={{ disabled: true }}
                 renderItem={({ item }) => (
                   <DoorRow
                     door={item}

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { startTransition, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { isFinished } from '../../domain/measuring/assessment';
@@ -11,6 +10,7 @@ import { useChangeSettings, useSettings } from '../../hooks/settings';
 import { Button, IconButton } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
 import { Column, Row, Rule } from '../../ui/layout';
+import { LongList } from '../../ui/LongList';
 import { Notice } from '../../ui/Notice';
 import { Footer } from '../../ui/Screen';
 import { Select } from '../../ui/Select';
@@ -98,11 +98,10 @@ export function RouteView({ state }: { state: OrderState }) {
         {mode === 'reorder' ? (
           <Reorder key={walk.floorId} state={state} walk={walk} />
         ) : (
-          <FlashList
+          <LongList
             key={walk.floorId}
             data={mode === 'chooseStart' ? walk.doors.filter(({ id }) => placements.has(id)) : walk.doors}
             keyExtractor={(door) => door.id}
-            maintainVisibleContentPosition={{ disabled: true }}
             renderItem={({ item, index }) => (
               <StopRow
                 state={state}

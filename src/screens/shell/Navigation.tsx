@@ -59,7 +59,8 @@ export function Navigation() {
     <NavigationContainer theme={theme} linking={LINKS} documentTitle={{ formatter: () => t('common.appName') }}>
       <DialogHost>
         <Stack.Navigator
-          screenOptions={{ headerShown: false }}
+          // On iOS a swipe from anywhere would go back instead of panning the plan.
+          screenOptions={{ headerShown: false, fullScreenGestureEnabled: false }}
           screenLayout={({ children }) => <Contained>{children}</Contained>}
         >
           <Stack.Screen name="Tabs" component={Tabs} />

@@ -19,7 +19,8 @@ import { drawing, pin } from './steps/viewer';
 
 /** `newTablet` gives a page in a browser profile of its own, on the product's server instance. */
 const test = base.extend({
-  newTablet: async ({ browser }, provide) => {
+  newTablet: async ({ browser }, provide, testInfo) => {
+    testInfo.slow();
     const pages = [];
     await provide(async () => {
       pages.push(await browser.newPage({ baseURL: PRODUCT }));

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -13,6 +12,7 @@ import { useServices } from '../../hooks/services';
 import { Button } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
 import { Column } from '../../ui/layout';
+import { LongList } from '../../ui/LongList';
 import { Screen } from '../../ui/Screen';
 import { Text } from '../../ui/Text';
 import { READING_WIDTH, space } from '../../ui/theme';
@@ -65,11 +65,10 @@ export function ConflictsScreen({ state, navigation }: OrderScreenProps<'Conflic
         <EmptyState title={t('conflicts.noneTitle')} message={t('conflicts.noneMessage')} />
       ) : (
         <Column grow style={styles.list}>
-          <FlashList
+          <LongList
             data={questions}
             extraData={state}
             keyExtractor={keyOf}
-            maintainVisibleContentPosition={{ disabled: true }}
             contentContainerStyle={styles.content}
             ListHeaderComponent={<Text>{t('conflicts.hint')}</Text>}
             renderItem={({ item }) =>

@@ -1,11 +1,18 @@
 import AxeBuilder from '@axe-core/playwright';
 import { PDFDocument } from '@cantoo/pdf-lib';
 import { expect, test } from '@playwright/test';
+import { createNodeTablet } from '../../dev/node/tablet';
+import { addFile } from '../../src/data/order-files';
+import { createOrder, editOrder } from '../../src/data/write-order';
+import { put } from '../../src/domain/merge/edit';
+import { unwatched } from '../../src/domain/task';
+import { saveOrderFile } from '../../src/handover/order-file';
 import { embeddedColours, embeddedImages } from '../support/pdfs';
 import { DEV_ROOT } from './addresses';
 import { addPhoto, plainPhoto } from './steps/attachments';
 import { download, exportDoorList, exportPlan, exportSiteReport, openExport } from './steps/exports';
-import { button, doorRow, loadSampleOrder, openView, text } from './steps/orders';
+import { openOrderFile } from './steps/handover';
+import { button, dialog, doorRow, loadSampleOrder, openView, text } from './steps/orders';
 
 test.use({ baseURL: DEV_ROOT });
 
@@ -45,4 +52,29 @@ test('the Export screen says what is open, and gives each file as it was asked f
   await expect(page.getByRole('heading', { name: 'Plan PDF' })).toBeVisible();
   const whole = await download(page, button(page, 'Share'));
   expect((await PDFDocument.load(whole.bytes)).getPageCount()).toBe(2);
+});
+
+test('past 1,000 photos the report is offered part by part', async ({ page }, info) => {
+  const office = await createNodeTablet(info.outputPath('office'));
+  const { order } = await createOrder(office.store, {
+    name: 'Depot',
+    siteLabel: '',
+    thresholds: { warnMm: 10, errorMm: 20 },
+  });
+  const { name } = await addFile(office, order.id, (await plainPhoto('grey', { height: 20 })).content, 'jpg');
+  const photo = { file: name, widthPx: 800, heightPx: 20 };
+  await editOrder(office.store, order.id, () =>
+    Array.from({ length: 1001 }, (_, createdAt) =>
+      put('attachment', `${createdAt}`, { doorId: null, createdAt, inReport: true, photo }),
+    ),
+  );
+  await openOrderFile(page, (await saveOrderFile(office, order.id, unwatched)).uri);
+
+  await openExport(page, 'Site report');
+  await button(page, 'Share').click();
+  await button(dialog(page), 'Preview: Part 1').click();
+  await expect(page.getByRole('heading', { name: 'Site report' })).toBeVisible();
+  await button(page, 'Back').click();
+  const second = await download(page, button(dialog(page), 'Share: Part 2'));
+  expect(second.name).toMatch(/^Depot - Site report, part 2 of 2 - /);
 });

@@ -71,9 +71,11 @@ test('told to stop, it finishes the upload under way', async () => {
 });
 
 test('it outlives its database connections and a failing disk, and logs no code', async () => {
-  await server.sql(
-    'select pg_terminate_backend(pid) from pg_stat_activity where datname = current_database() and usename = user and pid <> pg_backend_pid()',
+  const ended = await server.sql(
+    'select pid, pg_terminate_backend(pid) from pg_stat_activity where datname = current_database() and usename = user and pid <> pg_backend_pid()',
   );
+  const pids = ended.map(({ pid }) => pid);
+  await eventually(() => server.sql('select from pg_stat_activity where pid = any ($1)', [pids])).toEqual([]);
   await eventually(async () => (await api.send('GET', '/health')).json.status).toBe('ok');
 
   const code = await api.create([entry('a.pdf', 'plan')]);

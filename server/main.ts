@@ -1,7 +1,7 @@
 import { once } from 'node:events';
 import { existsSync } from 'node:fs';
 import { access } from 'node:fs/promises';
-import { createServer } from 'node:http';
+import { createServer, type Server } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import { join } from 'node:path';
 import { fileURLToPath } from 'node:url';
@@ -22,6 +22,15 @@ const blame = (setting: string) => (error: unknown) => {
   const { message, code } = error as NodeJS.ErrnoException;
   throw new Error(`${setting} cannot be used: ${message || String(code)}`);
 };
+
+/** Running requests may finish. Left alone, their connections would then stay open and take new ones. */
+async function closeGently(server: Server): Promise<void> {
+  const patience = setTimeout(() => server.closeAllConnections(), SHUTDOWN_GRACE_MS);
+  const rounds = setInterval(() => server.closeIdleConnections(), 20);
+  await once(server.close(), 'close');
+  clearTimeout(patience);
+  clearInterval(rounds);
+}
 
 async function serve(): Promise<void> {
   const config = readConfig(process.env);
@@ -46,9 +55,7 @@ async function serve(): Promise<void> {
 
   await stopped;
   clearInterval(sweeps);
-  const patience = setTimeout(() => server.closeAllConnections(), SHUTDOWN_GRACE_MS);
-  await Promise.all([once(server.close(), 'close'), sweeping]);
-  clearTimeout(patience);
+  await Promise.all([closeGently(server), sweeping]);
   await storage.pool.end();
   log.info('Stopped');
 }

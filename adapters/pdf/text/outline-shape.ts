@@ -4,11 +4,8 @@ import type { Outline } from '../../../src/domain/plans/page-text';
 // An outline can be one path or dozens, with walls and swings running through it. What tells it from
 // those is symmetry: rays from the text meet it at the same distance on opposite sides.
 
-/** As seen from the text. */
-export interface Stroke {
-  from: Point;
-  to: Point;
-}
+/** The x and y of each stroke's two ends, as seen from the text. As objects they would keep the garbage collector busy. */
+export type Strokes = number[];
 
 /** Printer drivers round coordinates to their dots, so mirror images agree no closer than this. */
 const PLAY_PT = 0.7;
@@ -19,13 +16,15 @@ const ROUND = 0.68;
 const BOX = 0.95;
 
 /** Where the line through `origin` meets strokes, in multiples of `direction`. */
-function crossings(strokes: Stroke[], origin: Point, direction: Point): number[] {
+function crossings(strokes: Strokes, origin: Point, direction: Point): number[] {
   const length = Math.sqrt(direction.x ** 2 + direction.y ** 2);
   const cos = direction.x / length;
   const sin = direction.y / length;
   const along = ({ x, y }: Point) => ((x - origin.x) * cos + (y - origin.y) * sin) / length;
   const found: number[] = [];
-  for (const { from, to } of strokes) {
+  for (let at = 0; at < strokes.length; at += 4) {
+    const from = { x: strokes[at] ?? 0, y: strokes[at + 1] ?? 0 };
+    const to = { x: strokes[at + 2] ?? 0, y: strokes[at + 3] ?? 0 };
     const fromPt = (from.x - origin.x) * sin - (from.y - origin.y) * cos;
     const toPt = (to.x - origin.x) * sin - (to.y - origin.y) * cos;
     if (fromPt * toPt < 0) found.push((along(from) * toPt - along(to) * fromPt) / (toPt - fromPt));
@@ -52,7 +51,7 @@ function evenPairs(found: number[], leastPt: number, slackPt: number) {
 }
 
 /** The multiples of `direction` at which all four of its mirror images meet a stroke, the most exact first. */
-function mirroredCrossings(strokes: Stroke[], centre: Point, direction: Point) {
+function mirroredCrossings(strokes: Strokes, centre: Point, direction: Point) {
   const falling = crossings(strokes, centre, direction);
   const rising = crossings(strokes, centre, { x: direction.x, y: -direction.y });
   const lengthPt = Math.hypot(direction.x, direction.y);
@@ -66,7 +65,7 @@ function mirroredCrossings(strokes: Stroke[], centre: Point, direction: Point) {
 }
 
 /** The convex figures that touch all four sides of the box with this corner. */
-function figuresIn(strokes: Stroke[], centre: Point, { x, y }: Point) {
+function figuresIn(strokes: Strokes, centre: Point, { x, y }: Point) {
   const diagonal = mirroredCrossings(strokes, centre, { x, y });
   if (diagonal.length === 0) return [];
   const between = [
@@ -95,7 +94,7 @@ function shapeOf(fullness: number, aspect: number): Outline['shape'] {
 }
 
 /** The most regular figure around the text. Walls and frames make exact boxes by chance, so a box has a handicap. */
-export function outlineAround({ sizePt, lengthPt }: Frame, strokes: Stroke[]): Outline | undefined {
+export function outlineAround({ sizePt, lengthPt }: Frame, strokes: Strokes): Outline | undefined {
   const levels = crossings(strokes, { x: 0, y: 0 }, { x: 0, y: 1 });
   const figures = evenPairs(levels, 0.4 * sizePt, 0.35 * sizePt).flatMap((down) =>
     // A long number can stick out of an outline of fixed width.

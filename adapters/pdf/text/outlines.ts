@@ -4,7 +4,7 @@ import { indexByPlace } from '../../../src/domain/plans/grid';
 import { isPlainFigure } from '../../../src/domain/plans/matching/numbers';
 import type { Phrase } from '../../../src/domain/plans/page-text';
 import type { PageObjects } from './objects';
-import { outlineAround, type Stroke } from './outline-shape';
+import { outlineAround, type Strokes } from './outline-shape';
 import type { PageAccess } from './page-access';
 import { traceStrokes } from './strokes';
 
@@ -35,7 +35,7 @@ const MOST_STROKES = 1500;
 interface Surrounding extends Point {
   reachPt: number;
   phrase: Phrase;
-  strokes: Stroke[];
+  strokes: Strokes;
 }
 
 function holds({ x, y, reachPt }: Surrounding, point: Point): boolean {
@@ -57,15 +57,18 @@ export function withOutlines(phrases: Phrase[], page: PageAccess, objects: PageO
   traceStrokes(page, objects, {
     wants: (centre, radiusPt) => radiusPt > LARGEST_RADIUS_PT || near(centre, 0).some((each) => holds(each, centre)),
     onStroke(from, to) {
-      for (const each of near(from, 0))
-        if (holds(each, from) && holds(each, to))
-          each.strokes.push({ from: seenFrom(each.phrase, from), to: seenFrom(each.phrase, to) });
+      for (const each of near(from, 0)) {
+        if (!holds(each, from) || !holds(each, to)) continue;
+        const start = seenFrom(each.phrase, from);
+        const end = seenFrom(each.phrase, to);
+        each.strokes.push(start.x, start.y, end.x, end.y);
+      }
     },
   });
 
   const outlines = new Map(
     surroundings
-      .filter(({ strokes }) => strokes.length < MOST_STROKES)
+      .filter(({ strokes }) => strokes.length / 4 < MOST_STROKES)
       .map(({ phrase, strokes }) => [phrase, outlineAround(phrase, strokes)]),
   );
   return phrases.map((phrase) => {

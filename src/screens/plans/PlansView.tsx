@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -10,6 +9,7 @@ import type { LocalFile } from '../../ports';
 import { Button } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
 import { Column } from '../../ui/layout';
+import { LongList } from '../../ui/LongList';
 import { Footer } from '../../ui/Screen';
 import { useRunTask } from '../../ui/tasks';
 import { space } from '../../ui/theme';
@@ -66,11 +66,10 @@ export function PlansView({ state, dropped, onDropTaken }: Props) {
         </EmptyState>
       ) : (
         <BesidePlan state={state} onPressDoor={(doorId) => navigation.navigate('Position', { orderId, doorId })}>
-          <FlashList
+          <LongList
             data={floorsWithVersions(state)}
             extraData={state}
             keyExtractor={(floor) => floor.id}
-            maintainVisibleContentPosition={{ disabled: true }}
             contentContainerStyle={styles.list}
             ListHeaderComponent={<MatchSummary state={state} />}
             renderItem={({ item }) => (

@@ -1,9 +1,9 @@
-import { FlashList } from '@shopify/flash-list';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { nominalOf, type Door } from '../../domain/doors/door';
 import { useWording } from '../../hooks/settings';
 import { Column, Row } from '../../ui/layout';
+import { LongList } from '../../ui/LongList';
 import { Text } from '../../ui/Text';
 import { CORNER, READING_WIDTH, space, themedStyles } from '../../ui/theme';
 
@@ -17,10 +17,9 @@ interface ListProps<Item> {
 /** A long list of cards, no wider than reads well. */
 export function CardList<Item>({ items, keyOf, header, children }: ListProps<Item>) {
   return (
-    <FlashList
+    <LongList
       data={items}
       keyExtractor={keyOf}
-      maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={layout.list}
       ListHeaderComponent={header ? <View style={layout.item}>{header}</View> : null}
       renderItem={({ item }) => <View style={layout.item}>{children(item)}</View>}

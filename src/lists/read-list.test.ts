@@ -51,6 +51,8 @@ test.each([
   ['groups above the header', ';Türblatt;;Rohbaumaß [m];\nTür-Nr;Breite;Höhe;Breite;Höhe\nT1;860;1985;0,885;2,01'],
   ['a group that ends unmarked', ';Türblatt;;;\nTür-Nr;Breite;Höhe;Breite;Höhe\nT1;860;1985;885;2010'],
   ['groups, labels and units', 'Tür;Türblatt;;Rohbaumaß DIN 18100;\n;B;H;B;H\n;mm;mm;cm;cm\nT1;860;1985;88,5;201'],
+  ['a rule inside its header', 'Mark,Size,\n---,---,---\n,Width,Height\nT1,885,2010'],
+  ['a width that is no door’s', 'Mark,Width,Leaf Width,Height\nT1,2",885,2010'],
   ['a header wrapped over two rows', 'Door,Room,Rough,Rough\nNo.,Name,Width,Height\nT1,Hall,885,2010'],
   ['a header in two languages', 'Türnummer;Breite;Höhe\nDoor no.;Width;Height\nT1;885;2010'],
   ['the number under a group', 'Identity,,Dimensions,\nMark,Level,Width,Height\nT1,L1,885,2010'],

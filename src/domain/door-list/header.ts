@@ -45,6 +45,7 @@ const fillsGap = ({ cells }: Row, tiers: Row[]) =>
 function isTierAbove(row: Row, tiers: Row[]): boolean {
   const labels = row.cells.filter(Boolean);
   if (holdsSizes(row) || labels.some((label) => label.endsWith(':'))) return false;
+  if (labels.every(isBlank)) return true;
   if (row.cells.length === 1) return labels.some(isLabel) && fillsGap(row, tiers);
   if (labels.some((label) => isLabel(label) && sizeKindOf(meaningOf(label)) !== 'unspecified')) return true;
   const mayGroup = labels.some(isLabel) || (labels.length > 1 && fillsGap(row, tiers));

@@ -54,7 +54,7 @@ function mayBeDoorLength(cell: string): boolean {
 
 function columnsOf(candidates: Candidate[], dimension: ReturnType<typeof dimensionIn>): SizeColumn[] {
   const holdsSize = dimension === 'both' ? readFigurePair : mayBeDoorLength;
-  return candidates
+  const columns = candidates
     .filter(({ meaning }) => dimensionIn(meaning) === dimension)
     .slice(0, MOST_COMPARED)
     .map(({ index, meaning, cells }) => ({
@@ -63,6 +63,8 @@ function columnsOf(candidates: Candidate[], dimension: ReturnType<typeof dimensi
       doubtful: meaning.includes('unknown'),
       sizeCount: cells.filter((cell) => holdsSize(cell)).length,
     }));
+  const filled = columns.filter(({ sizeCount }) => sizeCount > 0);
+  return filled.length > 0 || dimension === 'both' ? filled : columns;
 }
 
 function pairsOf(widths: SizeColumn[], heights: SizeColumn[]): Pair[] {
@@ -82,7 +84,7 @@ function rankOf({ kind, doubtful }: SizeColumn): number {
 /** The width and the height, of one kind and as near to the wall opening as the list has them. */
 export function proposeSizeColumns(candidates: Candidate[]): { widthMm?: number; heightMm?: number } {
   const [widths, heights] = [columnsOf(candidates, 'width'), columnsOf(candidates, 'height')];
-  const shared = columnsOf(candidates, 'both').filter(({ sizeCount }) => sizeCount > 0);
+  const shared = columnsOf(candidates, 'both');
   const pairs = [...pairsOf(widths, heights), ...shared.map((column): Pair => [column, column])];
 
   // Revit has rough sizes for every door, and leaves them empty unless the family sets them.

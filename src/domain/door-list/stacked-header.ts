@@ -20,7 +20,7 @@ export function headersOf(tiers: Row[], width = widthOf(tiers)): string[] {
   let members = new Set<string>();
   return Array.from({ length: width }, (_, column) => {
     const cells = tiers.map((tier) => tier.cells[column] ?? '');
-    const own = cells.map((cell) => (isUnit(cell) ? '' : cell));
+    const own = cells.map((cell) => (isUnit(cell) || /^-+$/.test(cell) ? '' : cell));
     const depth = members.has(own.join('\n')) ? 0 : Math.max(0, own.findIndex(Boolean));
     const labels = own.map((label, tier) => (tier < depth ? (groups[tier] ?? '') : label));
     const lowest = Math.max(0, labels.map(Boolean).lastIndexOf(true));

@@ -1,9 +1,9 @@
-import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../ui/Button';
 import { Icon, type IconName } from '../../ui/Icon';
 import { Column, Row } from '../../ui/layout';
+import { LongList } from '../../ui/LongList';
 import { Text } from '../../ui/Text';
 import { space, themedStyles, type Colour } from '../../ui/theme';
 
@@ -60,13 +60,12 @@ export function GroupedList({ label, groups, children }: { label: string; groups
   }
 
   return (
-    <FlashList
+    <LongList
       role="group"
       aria-label={label}
       tabIndex={0}
       data={entries.slice(0, limit)}
       getItemType={({ group, part }) => (typeof part === 'number' ? group.icon : part)}
-      maintainVisibleContentPosition={{ disabled: true }}
       ListHeaderComponent={<>{children}</>}
       renderItem={renderEntry}
       onEndReached={() => entries.length > limit && setLimit(limit + ROWS_PER_STEP)}

@@ -11,7 +11,7 @@ interface Props<Item> extends FlashListProps<Item> {
 }
 
 /** A list that draws only the rows in view. */
-export function LongList<Item>({ question, ...props }: Props<Item>) {
+export function LongList<Item>({ question, renderItem, ...props }: Props<Item>) {
   const list = useRef<FlashListRef<Item>>(null);
   useEffect(() => {
     list.current?.scrollToOffset({ offset: 0 });
@@ -25,6 +25,8 @@ export function LongList<Item>({ question, ...props }: Props<Item>) {
         keyboardShouldPersistTaps="handled"
         maintainVisibleContentPosition={FROM_THE_TOP}
         {...props}
+        // FlashList keeps the rows of a render that React abandoned, which can lie past the data's end.
+        renderItem={(row) => (row.item === undefined ? null : (renderItem?.(row) ?? null))}
       />
     </Activity>
   );

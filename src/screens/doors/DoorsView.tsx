@@ -1,4 +1,4 @@
-import { useCallback, useDeferredValue, useMemo, useState } from 'react';
+import { useCallback, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { DOOR_FILTERS, searchDoors, type DoorFilter } from '../../domain/doors/filters';
 import { doorIdsInConflict } from '../../domain/order/doors';
@@ -18,8 +18,7 @@ export function DoorsView({ state, onImport }: { state: OrderState; onImport: ()
   const { t } = useTranslation();
   const navigation = useStack();
   const orderId = state.order.id;
-  const [typed, setTyped] = useState('');
-  const search = useDeferredValue(typed);
+  const [search, setSearch] = useState('');
   const [filter, setFilter] = useState<DoorFilter>('all');
   const [adding, setAdding] = useState(false);
   const doors = useMemo(() => searchDoors(DOOR_FILTERS[filter](state), search), [filter, state, search]);
@@ -28,7 +27,7 @@ export function DoorsView({ state, onImport }: { state: OrderState; onImport: ()
     [navigation, orderId],
   );
   const showAll = () => {
-    setTyped('');
+    setSearch('');
     setFilter('all');
   };
 
@@ -47,8 +46,8 @@ export function DoorsView({ state, onImport }: { state: OrderState; onImport: ()
                 hideLabel
                 role="searchbox"
                 label={t('doors.search')}
-                value={typed}
-                onChangeText={setTyped}
+                value={search}
+                onChangeText={setSearch}
                 autoCorrect={false}
                 autoCapitalize="none"
               />

@@ -39,6 +39,7 @@ export function usePicture<For extends Wanted>(wanted: For | null) {
   }, [files, planRenderer, wanted, attempt]);
 
   useEffect(() => drawn?.release, [drawn]);
+  if (drawn && !wanted) setDrawn(undefined);
 
   return { drawn, error: failure?.wanted === wanted && failure.attempt === attempt ? failure.error : undefined, retry };
 }

@@ -20,6 +20,7 @@ export function SheetImage({ label, page, images }: { label: string; page: PageS
   const scale = width / page.widthPt;
   // The last sharp picture stays under the next until that one has been decoded.
   const [decoded, setDecoded] = useState<typeof sharp>();
+  if (decoded && !sharp) setDecoded(undefined);
   const patches = sharp ? [...new Set([decoded ?? sharp, sharp])] : [];
   return (
     <>

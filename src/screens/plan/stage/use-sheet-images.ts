@@ -62,7 +62,7 @@ export function useSheetImages(
 
   return {
     overviewUri: isPlain ? stored.data?.uri : redrawn.drawn?.uri,
-    sharp: wanted ? sharp.drawn : undefined,
+    sharp: sharp.drawn,
     error: (isPlain ? stored.error : redrawn.error) ?? sharp.error,
     retry() {
       if (isPlain) void stored.refetch();

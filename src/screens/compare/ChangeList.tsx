@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { View } from 'react-native';
 import type { Comparison, DoorChange } from '../../domain/plans/versions/compare';
 import { useWording } from '../../hooks/settings';
@@ -6,6 +5,7 @@ import { Badge } from '../../ui/Badge';
 import { Icon } from '../../ui/Icon';
 import { Column } from '../../ui/layout';
 import { ListRow } from '../../ui/ListRow';
+import { LongList } from '../../ui/LongList';
 import { Notice } from '../../ui/Notice';
 import { Text } from '../../ui/Text';
 import { space, themedStyles } from '../../ui/theme';
@@ -57,7 +57,7 @@ export function ChangeList({ comparison: { readable, changes }, chosen, onPress 
           {t('compare.changeCount', { count: changes.length })}
         </Text>
       </View>
-      <FlashList data={changes} extraData={chosen} renderItem={({ item }) => row(item)} />
+      <LongList data={changes} extraData={chosen} renderItem={({ item }) => row(item)} />
     </Column>
   );
 }

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -6,6 +5,7 @@ import { nominalOf, type Door } from '../../domain/doors/door';
 import { searchDoors } from '../../domain/doors/filters';
 import { Icon } from '../../ui/Icon';
 import { Column, Row } from '../../ui/layout';
+import { LongList } from '../../ui/LongList';
 import { Text } from '../../ui/Text';
 import { TextField } from '../../ui/TextField';
 import { CORNER, space, TARGET, themedStyles } from '../../ui/theme';
@@ -49,13 +49,11 @@ export function UnplacedDoors({ doors, heldId, onHold, dragging }: Props) {
           </View>
         )}
         <Column grow>
-          <FlashList
+          <LongList
             horizontal
             data={searchDoors(doors, search)}
             extraData={heldId}
             keyExtractor={(door) => door.id}
-            keyboardShouldPersistTaps="handled"
-            maintainVisibleContentPosition={{ disabled: true }}
             renderItem={({ item: door }) => (
               <Draggable door={door} dragging={dragging}>
                 <Touchable

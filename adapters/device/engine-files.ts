@@ -28,7 +28,7 @@ export async function installEngine(): Promise<string> {
   return new File(folder, PAGE).uri;
 }
 
-/** iOS lets a page read one folder. This one holds both the documents and the cache, where picked files are. */
+/** iOS lets a page read one folder. This one holds the engine, the stored files and the picked ones. */
 export function readableFolder(): string {
-  return Paths.document.parentDirectory.uri;
+  return Paths.document.uri;
 }

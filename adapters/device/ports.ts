@@ -4,7 +4,7 @@ import { cryptoPorts } from '../expo/crypto';
 import { openSql } from '../expo/sql';
 import { createDeviceCamera } from './camera';
 import { createDeviceEngine } from './engine';
-import { deviceExchange } from './exchange';
+import { createDeviceExchange } from './exchange';
 import { deviceFiles } from './files';
 import { createDeviceMeter } from './meter';
 import { createDeviceNetwork } from './network';
@@ -17,7 +17,7 @@ export function createDevicePorts(): Ports {
     ...cryptoPorts,
     openSql,
     files: deviceFiles,
-    exchange: deviceExchange,
+    exchange: createDeviceExchange(),
     network: createDeviceNetwork(),
     meter: createDeviceMeter(),
     camera: createDeviceCamera(),

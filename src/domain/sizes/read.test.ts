@@ -14,6 +14,8 @@ test.each([
   [`2(3'-0") X 8' - 8 3/8"`, 1829, 2651],
   ['2’ - 10 19/32” x 6’8”', 879, 2032],
   ['1981 x 762', 762, 1981],
+  ['2100mmH x 1800mmW', 1800, 2100],
+  ['B=88,5 / H=201', 885, 2010],
   ['2510 x 2135', 2510, 2135],
   ['1981 x 762 x 44', 762, 1981],
   ['PR 3’–0” x 7’ – 0” x 1¾”', 1829, 2134],
@@ -23,12 +25,21 @@ test.each([
   expect(readSize(text)).toEqual({ widthMm, heightMm });
 });
 
-test.each(['T30', 'EI2 30-C', 'BRH 90', '1:50', '17/29', '3/4"', '1/2/2027', '2 x 900 x 2100', 'nach Aufmaß', ''])(
-  '%s is no size',
-  (text) => {
-    expect(readSize(text)).toBeNull();
-  },
-);
+test.each([
+  'T30',
+  'EI2 30-C',
+  'BRH 90',
+  'B1/2',
+  '1:50',
+  '17/29',
+  '3/4"',
+  '1/2/2027',
+  '2 x 900 x 2100',
+  'nach Aufmaß',
+  '',
+])('%s is no size', (text) => {
+  expect(readSize(text)).toBeNull();
+});
 
 test(`914 shows as 3'-0"`, () => {
   expect([914, 2651, 15, -40].map(formatFeetAndInches)).toEqual([`3'-0"`, `8'-8 3/8"`, '9/16"', '-1 9/16"']);

@@ -7,6 +7,8 @@ export interface Figure {
   unit?: Unit;
   /** `2.010` and `2,135` have a second reading, with a thousands mark: 2010 and 2135. */
   grouped?: number;
+  /** Set where the text itself says which of a pair this is, as in `2100H x 900W`. */
+  isHeight?: boolean;
 }
 
 const FRACTIONS: Record<string, string> = {
@@ -25,7 +27,7 @@ function tidy(text: string): string {
     .replace(/[’‘′´`]/g, "'")
     .replace(/[”“″]|''/g, '"')
     .replace(/[‐-—]/g, '-')
-    .replace(/^\s*(?:pr|pair)\b\.?/, '(2)')
+    .replace(/^\s*(?:pr|pair)\b\.?|^(.+) \(?(?:pr|pair)\.?\)?$/, '(2) $1')
     .replace(/[½¼¾⅛⅜⅝⅞]/g, (fraction) => ` ${FRACTIONS[fraction] ?? ''}`)
     .replace(/(\d) ?(?:feet|ft)\b\.?/g, "$1'")
     .replace(/(\d) ?(?:inches|inch|in)\b\.?/g, '$1"')
@@ -93,11 +95,15 @@ export function likelyUnit({ value }: Figure): Unit {
   return value < 400 ? 'cm' : 'mm';
 }
 
+const LABEL = /\(?(?<![a-wyz])[bwh](?![a-wyz])[):=]?|(?<=[mc]m)[wh]\b/gi;
+
 /** The two figures of `885 x 2010` or `88,5/201`, as written. A unit after the second counts for both. */
 export function readFigurePair(text: string): [Figure, Figure] | null {
   if (text.length > LONGEST_TEXT) return null;
   const isProduct = /[x×*]/i.test(text);
-  const parts = text.split(isProduct ? /[x×*]/i : '/');
+  const labels = (text.match(LABEL) ?? []).map((label) => /h/i.test(label));
+  const isLabelled = labels.length === 2 && labels[0] !== labels[1];
+  const parts = (isLabelled ? text.replace(LABEL, '') : text).split(isProduct ? /[x×*]/i : '/');
   if (parts.length < 2 || parts.length > (isProduct ? 3 : 2) || readFigure(text)) return null;
   const [first, second, third] = parts.map(readFigure);
   if (!first || !second || third === null) return null;
@@ -106,7 +112,8 @@ export function readFigurePair(text: string): [Figure, Figure] | null {
   // In `88⁵/2,01 m` the first figure is still in centimetres.
   const sharesUnit =
     second.unit === 'in' || likelyUnit(first) === likelyUnit(second) || (second.unit === 'mm' && first.value >= 10);
-  return [sharesUnit ? { ...first, unit: first.unit ?? second.unit } : first, second];
+  const unit = first.unit ?? (sharesUnit ? second.unit : undefined);
+  return [{ ...first, unit, ...(isLabelled && { isHeight: labels[0] }) }, second];
 }
 
 /** Below this an opening is no door, not even a hatch: `17/29` is a stair's rise and going. */
@@ -125,7 +132,8 @@ interface PairNotation {
 export function sizeFromFigures([first, second]: [Figure, Figure], { unit, order }: PairNotation = {}): Size {
   const firstMm = toMillimetres(first, unit ?? likelyUnit(first));
   const secondMm = toMillimetres(second, unit ?? likelyUnit(second));
-  const heightFirst = order ? order === 'heightFirst' : secondMm < LOWEST_HEIGHT_MM && firstMm >= LOWEST_HEIGHT_MM;
+  const isBritish = secondMm < LOWEST_HEIGHT_MM && firstMm >= LOWEST_HEIGHT_MM;
+  const heightFirst = first.isHeight ?? (order ? order === 'heightFirst' : isBritish);
   return heightFirst ? { widthMm: secondMm, heightMm: firstMm } : { widthMm: firstMm, heightMm: secondMm };
 }
 

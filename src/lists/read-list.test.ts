@@ -63,6 +63,23 @@ test.each([
   ['the decimals of an IFC export', 'GlobalId,Tag,OverallHeight,OverallWidth\n2x$4,T1,2.0099999999999998,8.85E-01'],
   ['a number that is kept as text for Excel', 'Mark,Width,Height\n"=""T1""",885.,"2,010.00"'],
   ['spaces after its separators', 'Mark, Room, Width, Height\nT1, "Hall, north", 885, 2010'],
+  ['one header over two columns', 'Tür;Rohbaumaß B/H;;Breite;Höhe\nT1;885;2010;860;1985'],
+  ['an x in a column of its own', 'Door Ref,Size,,\nT1,2010,x,885'],
+  ['such a column named by the export', 'Tür;Rohbaumaß;Höhe (mm)\nT1;885;2010'],
+  ['a size code before width and height', 'Mark,Opening Size,Width,Height\nT1,3070,885,2010'],
+  ['letters at its figures', 'Mark,Size\nT1,2010(H) x 885(W)'],
+  ['the throat as a third figure', 'Tür;Rohbaumaß B x H x MW\nT1;885 x 2010 x 115'],
+  ['short words for the opening', 'Tür;Breite;Höhe;Rohbreite;Rohb. H\nT1;860;1985;885;2010'],
+  ['initials for the opening', 'Tür;LB;LH;RBB;RBH\nT1;820;1970;885;2010'],
+  ['British short words', 'Fire Door No,Width,Height,Struct Opng W,Struct Opng H\nT1,826,1981,885,2010'],
+  ['American short words', 'ID Label,WD,HGT\nT1,885,2010'],
+  ['windows and doors in its words', 'Full Element ID,W/D Width,Door/Window Height\nT1,885,2010'],
+  ['a height that names its ends', 'Tür;Rohbaubreite;Rohbauhöhe bis UK Sturz;LB;LH\nT1;885;2010;820;1970'],
+  ['a height that names what it includes', 'Tür;Rohbaubreite;Rohbauhöhe inkl. Bodenaufbau\nT1;885;2010'],
+  ['the number as a name', 'Bezeichnung;B;H\nT1;885;2010'],
+  ['a description as a name', 'Pos.;Bezeichnung;B;H\nT1;Stahltür T30;885;2010'],
+  ['a GUID as its tag', 'Name,Tag,Width,Height\nT1,0A1B2C3D-0000-4000-8000-0123456789AB,885,2010'],
+  ['an empty column for numbers', 'Door Number,Mark,Width,Height\n,T1,885,2010'],
   ['a door in each column', 'Türliste\nID\tT1\nAnzahl\t1\nB x H Größe\t0,885×2,010'],
 ])('a list with %s is read', async (_, content) => {
   expect(await outcomesOf(content)).toBe('T1 885x2010');
@@ -70,7 +87,33 @@ test.each([
 
 test('a column that counts the rows, or repeats a type, is not the door number', async () => {
   expect((await read('No.,Door,W,H\n1,HM\n2,HM\n3,WD\n4,WD')).mapping).toMatchObject({ number: 0, type: 1 });
+  expect((await read('Pos.;Türbezeichnung;B;H\n1;T1\n2;T2')).mapping).toMatchObject({ number: 1 });
+  expect((await read('Nr;Name;B;H\n1;WC 1\n2;WC 2')).mapping).toMatchObject({ number: 0 });
   expect(await outcomesOf('#,Number,W,H\n1,101,885,2010\n2,102,760,2010')).toBe('101 885x2010, 102 760x2010');
+});
+
+test.each([
+  ['Ref,Leaf Width 1,Leaf Width 2,Leaf Height\n1,926,426,2040\n2,926,0,2040', 'oneLeaf, 2 926x2040'],
+  ['Ref,Master Width,Slave Width,Door Height\n1,926,426,2040\n2,926,,2040', 'oneLeaf, 2 926x2040'],
+  ['Ref,Leaf Width 1,Leaf Width 2,S/O Width,S/O Height\n1,926,426,1430,2090', '1 1430x2090'],
+  ['Nr;Gangflügel B;Standflügel B;Türblatt B;Türblatt H\n1;985;500;1485;1985', '1 1485x1985'],
+  ['Ref,W,H\n1,926 + 426,2040\n2,2 x 826,2040\n3,885 +10,2010', '1 1352x2040, 2 1652x2040, unreadableSize'],
+  [`Mark,W,H\n1,3'-0" PR,7'-0"\n2,2 @ 3'-0",7'-0"`, '1 1829x2134, 2 1829x2134'],
+  ['Ref,Size\n1,1981 x 1524\n2,1981 x 762\n3,2510 x 2135', 'unclearOrder, 2 762x1981, 3 2510x2135'],
+  ['Mark,No. of Leaves,Leaf Width,Leaf Height\n1,2,926,2040\n2,2,1735,1985', 'oneLeaf, 2 1735x1985'],
+  ['Ref,Size H x W\n1,1981 x 1524', '1 1524x1981'],
+])('a double door gets its whole width or a reason (%#)', async (content, outcomes) => {
+  expect(await outcomesOf(content)).toBe(outcomes);
+});
+
+test('a row that numbers the columns is no door', async () => {
+  expect(await outcomesOf('Nr;Raum;B;H\n1;2;3;4\nT1;Flur;0,885;2,01')).toBe('heading, T1 885x2010');
+});
+
+test('a door without a size does not pass for the header of another table', async () => {
+  expect(await outcomesOf('Mark,Type,Frame,W,H\nD1,A,F,885,2010\nD2,B,H\nD3,A,F,760,2010')).toBe(
+    'D1 885x2010, noWidth, D3 760x2010',
+  );
 });
 
 test('every row is accounted for', async () => {
@@ -141,6 +184,8 @@ test('a byte-order mark wins over the chosen encoding', async () => {
 test.each([
   ['empty', ' \n;;\n'],
   ['noDoors', 'Nr;B;H'],
+  ['noNumberColumn', 'Nr;B;H\n;885;2010'],
+  ['noNumberColumn', 'Fluchtweg-Tür Nr;B;H\nkeine;885;2010'],
   ['noSizeColumn', 'Mark,Level\n1,L1'],
   ['openQuote', 'Nr;B;H;Notiz\n1;885;2010;"\n2;885;2010;\n3;885;2010;'],
 ])('a list cannot be imported: %s', async (problem, content) => {

@@ -40,7 +40,9 @@ export function rowsProblem(
 ): Problem | undefined {
   const swallowing = separator && outcomes.find((outcome) => swallowsDoors(outcome, mapping, separator));
   if (swallowing) return { kind: 'openQuote', row: swallowing.row };
-  return outcomes.some(({ kind }) => kind === 'door') ? undefined : { kind: 'noDoors' };
+  if (outcomes.some(({ kind }) => kind === 'door')) return undefined;
+  const unnumbered = outcomes.filter((outcome) => outcome.kind === 'rejected' && outcome.reason === 'noNumber');
+  return { kind: 2 * unnumbered.length > outcomes.length ? 'noNumberColumn' : 'noDoors' };
 }
 
 export function doubtsAbout(doors: ListedDoor[], mapping: Mapping): Doubt[] {

@@ -7,19 +7,21 @@ import type { Unit } from '../sizes/millimetres';
 const MEANINGS = {
   // What exporting programs and forms put around the words that count.
   filler:
-    /\b(?:in|of|and|und|der|x|[mc]?m|(?:milli|[cz]enti)?met(?:er|re)s?|inch(?:es)?|zoll|feet|ft|length|other|text|string|double|zeichenfolge|instance|identity|data|ifc|qto|pset|base|quantities|common|home|building|related|neue?|new|general|allgemeine?|angaben|daten|ab|okff|okffb|ffl)\b|overall|gesamt|ursprungs|\bsoll/,
+    /\b(?:in|of|and|und|der|x|[mc]?m|(?:milli|[cz]enti)?met(?:er|re)s?|inch(?:es)?|zoll|feet|ft|length|other|text|string|double|zeichenfolge|instance|identity|data|ifc|qto|pset|base|quantities|common|home|building|related|neue?|new|full|vollstae?ndige|general|allgemeine?|angaben|daten|ab|okff|okffb|ffl)\b|overall|gesamt|ursprungs|\bsoll/,
+  // "Rohbauhöhe inkl. Bodenaufbau" and "Höhe bis UK Sturz" are still heights of the door.
+  unknown: /\b(?:(?:in|ex)[ck]l[a-z]*|zzgl|ohne|mit|bis|with(?:out)?) (?:[uo]k )?(?!zarge|rahmen|frame)[a-z]+(?: up)?/,
   // Parts and facts that have a number, a type or a size which is not the door's.
-  part: /\b(?:alte?|old|previous|head|trim|stile|rail|count|qty|fire|lock|host)\b|sill|glass?|glazing|vision|louv|transom|side ?li|fanlight|hardware|handle|hinge|closer|finish|threshold|undercut|quantity|bruestung|brustung|sturz|schwelle|oberlicht|seitenteil|ausschnitt|drue?cker|griff|\bband|schloss|zylinder|schliess|beschlag|garnitur|anzahl|belag|fenster|window/,
+  part: /\b(?:alte?|old|previous|head|trim|stile|rail|count|qty|fire(?! door)|lock|host)\b|aperture|(?:over|side) ?panel|flucht[a-z]*|sill|glass?|glazing|vision|louv|transom|side ?li|fanlight|hardware|handle|hinge|closer|finish(?!ed opening)|threshold|undercut|quantity|bruestung|brustung|sturz|schwelle|oberlicht|seitenteil|ausschnitt|drue?cker|griff|\bband|schloss|zylinder|schliess|beschlag|garnitur|anzahl|belag|fenster|window/,
   buildUp: /(?:fuss)?bodenaufbau|\bfb ?aufbau|\baufbau(?=hoe?he)|build ?up|\bfba\b/,
   throat: /maulweite|throat|jamb depth|\b(?:mw|ws|wd|wst)\b/,
   handing: /(?:an|auf)schlags?(?:richtung|seite)?|oe?ffnungsrichtung|\bdin(?: ?richtung)?\b|\bhand(?:ing)?\b|swing/,
   modular: /(?:roh)?(?:bau)?richt(?=mass|breite|hoe?he)|\b(?:brm|rr)\b|nominal|modular/,
   structural:
-    /(?:rohbau|mauer|architektur)(?:licht(?:e|es)?)?|wandoe?ffnungs?|nenn(?=mass|breite|hoe?he)|rough|structural|masonry|wall ?(?:opening|hole)|\b(?:rbm?|rbl|rm|[srm] ?o)(?=\b|width|height)/,
-  frame: /zargen?(?:falz|aussen)?|rahmen(?:aussen)?|\bstock(?!werk)|frame/,
-  leaf: /blatt|flue?gel|leaf|leaves|panel|slab/,
-  clear: /durchg(?:angs?)?|licht(?:e[sr]?)?|clear|passage|egress|\b(?:dm|ld|dl)\b/,
-  opening: /oe?ffnungs?|opening/,
+    /(?:rohbau|mauer|architektur)(?:licht(?:e|es)?)?|\broh(?:b?\b|(?=mass|breite|hoe?he))|wandoe?ffnungs?|nenn(?=mass|breite|hoe?he)|rough|\bstruct(?:ural)?|masonry|wall ?(?:opening|hole)|\b(?:rbm?|rbl|rm|[srm] ?o)(?=\b|width|height)/,
+  frame: /zargen?(?:falz|aussen)?|rahmen(?:aussen)?|\bstock(?!werk)|frame|\bo f\b/,
+  leaf: /blatt|flue?gel|leaf|leaves|panel|slab|master|slave/,
+  clear: /durchg(?:angs?)?|licht(?:e[sr]?)?|clear|passage|egress|finished(?= opening)|\b(?:dm|ld|dl|stl)\b/,
+  opening: /oe?ffnungs?|opening|\bopn?g\b/,
   width: /breite|weite|width|\b(?:t?b|br|w|wdth)\b/,
   height: /hoe?he|height|\b(?:t?h|hg?t)\b/,
   size: /abmessung(?:en)?|groe?sse|masse?|sizes?|dimensions?/,
@@ -29,17 +31,17 @@ const MEANINGS = {
   room: /raum|room|location|einbauort|\b(?:zone|space)\b/,
   to: /\b(?:to|nach)\b/,
   from: /\b(?:from|von)\b/,
-  type: /type?|style|(?:\bbau|\b|(?<=tue?r))art\b/,
+  type: /typen(?=kenn|bez)|type?|style|(?:\bbau|\b|(?<=tue?r))art\b/,
   family: /famil(?:y|ie)|beschreibung|description|modell?\b/,
   name: /name|bezeichnung/,
   door: /\b(?:innen|aussen)?tue?r(?:en|e\b)?|door(?: ?set|s)?/,
   element: /element|bauteil/,
   mark: /kennzeich(?:en|nung)|kennung|(?:\b|(?<=door))mark\b/,
   tag: /(?:\b|(?<=door))(?:tag|ref)\b/,
-  id: /(?:\b|(?<=door|element|tue?r))id\b|(?<=(?:door|tue?r) ?)(?:code|reference)/,
+  id: /(?:\b|(?<=door|element|tue?r))id\b(?: label)?|(?<=(?:door|tue?r) ?)(?:code|reference)/,
   number: /nummer|number|nr\b|(?:\b|(?<=door))(?:no|num)\b|#/,
   position: /\b(?:pos(?:itions?)?|item)(?=\b|n[ru])/,
-  running: /\b(?:lfd|laufende)/,
+  running: /\b(?:lfd|laufende|s[lr]?(?= no\b))/,
 };
 
 const NAMES = Object.keys(MEANINGS);
@@ -60,7 +62,10 @@ function plainWords(header: string): string {
     .replace(/[\u0300-\u036f\u00ad]/g, '')
     .replace(/[ßẞ]/g, 'ss')
     .replace(/(?:nach )?DIN ?\d+/gi, '')
-    .replace(/\b([bwh])x([bwh])(?:x[dt])?\b/gi, '$1 $2')
+    .replace(/\b([bwh]) ?[x×] ?([bwh])(?: ?[x×] ?(?:[dt]|mw|ws))?\b/gi, '$1 $2')
+    .replace(/\b(RB|DL|LD)([BH])\b/g, '$1 $2')
+    .replace(/\bL([BH])\b/g, 'lichte $1')
+    .replace(/^W\/D\b|(?:door|tur) ?\/ ?(?:window|fenster)|(?:window|fenster) ?\/ ?(?:door|tur)/gi, 'door')
     .replace(/([a-z]{2})(?=[A-Z][a-z]|ID\b)/g, '$1 ')
     .toLowerCase()
     .replace(/##|[^a-z#]+/g, ' ')

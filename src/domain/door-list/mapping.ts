@@ -1,4 +1,4 @@
-import { readFigure } from '../sizes/read';
+import { readFigure, readFigurePair } from '../sizes/read';
 import { meaningOf } from './header-words';
 import { LIST_FIELDS, type ListField, type Mapping } from './list';
 import { readHanding } from './read-cell';
@@ -12,6 +12,9 @@ interface Rule {
   suits?: (cell: string) => unknown;
 }
 
+/** As programs and IFC write it. No plan shows one. */
+const GUID = /^\{?[\da-f]{8}-[\da-f-]{26,}\}?$|^[0-3][\w$]{21}$/i;
+
 const RULES: Rule[] = [
   {
     field: 'number',
@@ -24,9 +27,11 @@ const RULES: Rule[] = [
       /^door(?: position(?: number)?)?$/,
       /^tag(?: number| id)?$/,
       /^(?:element |opening )?id(?: number)?$/,
-      /^(?:element )?position(?: number)?$|^number$/,
+      /^(?:element )?position(?: number)?$|^number$|^unique door name$/,
+      /^unique /,
       /^running(?: number)?$/,
     ],
+    suits: (cell) => !GUID.test(cell),
   },
   {
     field: 'wallMm',
@@ -73,17 +78,26 @@ export function fieldsNamedBy(cell: string): ListField[] {
 const countsRows = ({ cells }: Candidate) =>
   cells.length > 1 && cells.slice(0, 3).every((cell, index) => cell === String(index + 1));
 
-/** A bare "Door" heads the numbers in one list and, where its cells repeat, the types in another. */
-function candidateOf(header: string, index: number, cells: string[] = []): Candidate {
-  const meaning = meaningOf(header);
+const looksLikeNumber = (cell: string) =>
+  /^(?=.*\d)(?:\S{1,16}|(?:\S{1,3}|door) \d\S*)$/i.test(cell) && !readFigurePair(cell);
+
+/** Some headers mean one thing in one list and another in the next, and only the cells or a neighbour can tell. */
+function meaningIn(header: string, nextHeader: string, cells: string[]): string {
+  // "WD" is a Wanddicke, unless it stands before an American "HGT".
+  const meaning = meaningOf(/\bhg?t\b/i.test(nextHeader) ? header.replace(/\bwd\b/i, 'width') : header);
   const repeats = cells.length > 2 && 2 * new Set(cells).size <= cells.length;
-  return { index, cells, meaning: meaning === 'door' && repeats ? 'door type' : meaning };
+  if (meaning === 'door' && repeats) return 'door type';
+  if (!/^(?:door |element )?name$/.test(meaning)) return meaning;
+  return new Set(cells.filter(looksLikeNumber)).size > 0.75 * cells.length ? `unique ${meaning}` : 'family';
 }
 
 /** `samples` holds some cells of each column. */
 export function proposeMapping(headers: string[], samples: string[][]): Mapping {
   const candidates = headers
-    .map((header, index) => candidateOf(header, index, samples[index]))
+    .map((header, index): Candidate => {
+      const cells = samples[index] ?? [];
+      return { index, cells, meaning: meaningIn(header, headers[index + 1] ?? '', cells) };
+    })
     .sort((a, b) => Number(countsRows(a)) - Number(countsRows(b)));
   const mapping: Mapping = proposeSizeColumns(candidates);
   for (const { field, meanings, suits } of RULES) {

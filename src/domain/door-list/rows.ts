@@ -2,6 +2,7 @@ import type { Nominal } from '../doors/door';
 import { normaliseNumber } from '../doors/number';
 import { isInRange } from '../sizes/millimetres';
 import { SMALLEST_DOOR_MM } from '../sizes/read';
+import { oneLeafCheck, unclearOrderCheck } from './double-doors';
 import { namesSizes } from './header';
 import type { ListColumn, Mapping } from './list';
 import { isBlank, readCell, type CellValues } from './read-cell';
@@ -14,6 +15,8 @@ export type Rejection =
   | 'unreadableSize'
   | 'outOfRange'
   | 'otherUnit'
+  | 'unclearOrder'
+  | 'oneLeaf'
   | 'heading'
   | 'total'
   | 'repeatedHeader'
@@ -52,7 +55,11 @@ function sizeFault(valueMm: number | undefined, cell: string, missing: Rejection
   return valueMm < SMALLEST_DOOR_MM && /[.,⁵]/.test(cell) ? 'otherUnit' : undefined;
 }
 
+/** Forms number their columns in a row below the header. */
+const countsColumns = (cells: string[]) => cells.length > 3 && cells.every((cell, index) => cell === String(index + 1));
+
 function readRow({ row, cells }: Row, { columns, mapping }: Reading): ListedDoor | Rejection {
+  if (countsColumns(cells)) return 'heading';
   const cellAt = (column = -1) => cells[column] ?? '';
   const values: CellValues = {};
   for (const index of Object.values(mapping))
@@ -77,12 +84,19 @@ function repeatsHeader({ cells }: Row, { header, mapping }: Reading): boolean {
   return labels.some(Boolean) && header.some((tier) => labelsOf(tier.cells).join('\n') === labels.join('\n'));
 }
 
+/** Door D5 of type "B" and handing "LH" names a width and a height too. */
+function startsOtherTable(row: Row, { mapping }: Reading): boolean {
+  return !row.cells.some((cell, column) => (column === mapping.number ? /\d/ : /^\d/).test(cell)) && namesSizes(row);
+}
+
 /** One outcome for each row. Of doors with one number the first is kept. */
 export function readRows(rows: Row[], reading: Reading): RowOutcome[] {
   const firstRows = new Map<string, number>();
   let headingFloor = '';
   // Under a header with other columns, a height could be taken for a width.
   let inOtherTable = false;
+  const isOneLeaf = oneLeafCheck(reading.columns);
+  const hasUnclearOrder = unclearOrderCheck(reading.columns, rows);
 
   function outcomeOf(row: Row): ListedDoor | Rejection {
     const read = reading.droppedRows.has(row.row) ? 'dropped' : readRow(row, reading);
@@ -90,8 +104,11 @@ export function readRows(rows: Row[], reading: Reading): RowOutcome[] {
       inOtherTable = false;
       return 'repeatedHeader';
     }
-    if (typeof read === 'string' && !row.cells.some((cell) => /^\d/.test(cell)) && namesSizes(row)) inOtherTable = true;
-    return inOtherTable ? 'otherTable' : read;
+    if (typeof read === 'string' && startsOtherTable(row, reading)) inOtherTable = true;
+    if (inOtherTable) return 'otherTable';
+    if (typeof read === 'string') return read;
+    if (isOneLeaf(read.cells, read.nominal)) return 'oneLeaf';
+    return hasUnclearOrder(read.cells, read.nominal) ? 'unclearOrder' : read;
   }
 
   return rows.map((row): RowOutcome => {

@@ -1,6 +1,7 @@
-import { readFigure, readFigurePair, SMALLEST_DOOR_MM, toMillimetres } from '../sizes/read';
+import { readFigurePair, readSize, SMALLEST_DOOR_MM, toMillimetres } from '../sizes/read';
 import { best } from './best';
 import { SIZE_KINDS, type SizeKind } from './list';
+import { readWidth } from './read-cell';
 
 /** A column as the mapping judges it: what its header means, and some of its cells. */
 export interface Candidate {
@@ -48,7 +49,7 @@ type Pair = [width: SizeColumn, height: SizeColumn];
 
 /** A bare figure may be in any unit, but 0 and 2" are no door's width. */
 function mayBeDoorLength(cell: string): boolean {
-  const figure = readFigure(cell);
+  const figure = readWidth(cell);
   return figure !== null && toMillimetres(figure, 'm') >= SMALLEST_DOOR_MM;
 }
 
@@ -77,13 +78,33 @@ function pairsOf(widths: SizeColumn[], heights: SizeColumn[]): Pair[] {
   );
 }
 
+/** "Rohbaumaß B/H" can head two columns, or three with an "x" between. Gives each the meaning that it lacks. */
+function spreadSizes(first: Candidate, candidates: Candidate[]): Candidate[] {
+  if (dimensionIn(first.meaning) !== 'both') return [];
+  const after = (step: number) => candidates.find(({ index }) => index === first.index + step);
+  const second = after(/^[x×/]$/i.test(after(1)?.cells[0] ?? '') ? 2 : 1);
+  // The export names a column that came without a header, and it is then a width or height without a partner.
+  const named = candidates.filter(({ meaning }) => meaning === 'width' || meaning === 'height');
+  if (!second || (second.meaning && (named.length > 1 || named[0] !== second))) return [];
+  const text = `${first.cells[0] ?? ''} x ${second.cells[0] ?? ''}`;
+  const size = readSize(text, { order: orderIn(first.meaning) });
+  if (!size) return [];
+  const widthFirst = size.widthMm === readSize(text, { order: 'widthFirst' })?.widthMm;
+  const kind = first.meaning.replace(/(?:width|height) ?/g, '');
+  return [
+    { ...(widthFirst ? first : second), meaning: `width ${kind}` },
+    { ...(widthFirst ? second : first), meaning: `height ${kind}` },
+  ];
+}
+
 function rankOf({ kind, doubtful }: SizeColumn): number {
   return doubtful && kind === 'unspecified' ? SIZE_KINDS.length : SIZE_KINDS.indexOf(kind) + (doubtful ? 0.5 : 0);
 }
 
 /** The width and the height, of one kind and as near to the wall opening as the list has them. */
 export function proposeSizeColumns(candidates: Candidate[]): { widthMm?: number; heightMm?: number } {
-  const [widths, heights] = [columnsOf(candidates, 'width'), columnsOf(candidates, 'height')];
+  const singles = [...candidates, ...candidates.flatMap((first) => spreadSizes(first, candidates))];
+  const [widths, heights] = [columnsOf(singles, 'width'), columnsOf(singles, 'height')];
   const shared = columnsOf(candidates, 'both');
   const pairs = [...pairsOf(widths, heights), ...shared.map((column): Pair => [column, column])];
 

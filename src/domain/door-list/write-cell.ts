@@ -43,6 +43,5 @@ export function writeSize(size: Size, column: ListColumn, model: string, decimal
   };
   const heightFirst = readCell(column, model).widthMm !== readCell({ ...column, order: 'widthFirst' }, model).widthMm;
   const spellings = [spell(widthMm, heightMm), spell(heightMm, widthMm)];
-  const plain = column.order === 'heightFirst' ? `${heightMm} mm x ${widthMm} mm` : `${widthMm} mm x ${heightMm} mm`;
-  return (heightFirst ? spellings.reverse() : spellings).find(readsBack) ?? plain;
+  return (heightFirst ? spellings.reverse() : spellings).find(readsBack) ?? `W ${widthMm} mm x H ${heightMm} mm`;
 }

@@ -16,7 +16,14 @@ export default defineConfig({
     serviceWorkers: 'block',
     actionTimeout: 15_000,
     screenshot: 'only-on-failure',
-    launchOptions: { executablePath: chromiumPath() },
+    // Packing the bundle for each fresh profile, and the address bar's hidden pages, would cost more than most tests.
+    extraHTTPHeaders: { 'Accept-Encoding': 'identity' },
+    launchOptions: {
+      executablePath: chromiumPath(),
+      args: [
+        '--disable-features=WebUIOmniboxPopup,WebUIOmniboxAimPopup,PreloadTopChromeWebUI,SpareRendererForSitePerProcess',
+      ],
+    },
   },
   // Every test runs at tablet size; those tagged @phone run at phone size too.
   projects: [

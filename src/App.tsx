@@ -9,7 +9,7 @@ import { ServicesContext } from './hooks/services';
 import { SettingsContext } from './hooks/settings';
 import { i18n, supportedLanguage } from './i18n/i18n';
 import type { Ports } from './ports';
-import { PendingPhoto } from './screens/attachments/PendingPhoto';
+import { InterruptedWork } from './screens/attachments/InterruptedWork';
 import { Failure } from './screens/shell/Failure';
 import { Navigation } from './screens/shell/Navigation';
 import { startServices, type Services } from './services';
@@ -40,7 +40,7 @@ function Running({ services }: { services: Services }) {
           <Column grow>
             <Navigation />
           </Column>
-          <PendingPhoto />
+          <InterruptedWork />
           {services.companions.map((Companion, index) => (
             <Companion key={index} />
           ))}

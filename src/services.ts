@@ -8,7 +8,17 @@ export interface Services extends Ports {
   meterLink: MeterLink;
 }
 
-export async function startServices(ports: Ports): Promise<Services> {
+async function start(ports: Ports): Promise<Services> {
   const store = await openStore(await ports.openSql(), { newId: ports.newId, now: Date.now });
   return { ...ports, store, meterLink: await createMeterLink(ports.meter, store) };
+}
+
+const started = new WeakMap<Ports, Promise<Services>>();
+
+/** Once, unless it fails. Android can mount the app anew in a running process, and a second queue would break the first. */
+export function startServices(ports: Ports): Promise<Services> {
+  const services = started.get(ports) ?? start(ports);
+  started.set(ports, services);
+  services.catch(() => started.delete(ports));
+  return services;
 }

@@ -14,7 +14,7 @@ const USAGE = `Usage: npm run -s inspect -- <one of these>
   route FILE
   frames FILE`;
 
-const VERBS: Record<string, (...args: string[]) => Promise<unknown>> = { list, plan, compare, route, frames };
+const VERBS: Partial<Record<string, (...args: string[]) => Promise<unknown>>> = { list, plan, compare, route, frames };
 
 async function inspect([name = '', ...args]: string[]): Promise<void> {
   const verb = VERBS[name];

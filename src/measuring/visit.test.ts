@@ -66,6 +66,8 @@ test("a door's build-up recomputes its height; the default rewrites nothing", as
 
   await visit.edit((door, state) => setFloorBuildUp(state, door, 0, 'all'));
   expect((await at.door())['height.1'].valueMm).toBe(2180);
+  await visit.edit((door) => editNominal(door, { buildUpMm: null }, 50));
+  expect((await at.door())['height.1'].valueMm).toBe(2130);
   await expect(visit.edit((door) => editNominal(door, { buildUpMm: 2180 }))).rejects.toMatchObject({
     code: 'buildUpTooThick',
   });
@@ -108,4 +110,16 @@ test('a nominal value that is changed back is no change', async () => {
   expect(changedFields(await at.door())).toEqual(['widthMm', 'wallMm']);
   await visit.edit((door) => editNominal(door, { widthMm: 900 }));
   expect(changedFields(await at.door())).toEqual(['wallMm']);
+});
+
+test('choosing a datum keeps the height armed until it has a good value', async () => {
+  const at = await site({ A: { buildUpMm: 80 } });
+  const visit = await at.visit();
+  visit.arm('height.1');
+  await visit.changeMethod({ datum: 'rawFloor' });
+  expect(visit.snapshot().armed).toBe('height.1');
+  await visit.enter(measured(2180));
+  await visit.changeMethod({ datum: 'metreMark' });
+  await visit.enter(measured(1102));
+  expect([(await at.door())['height.1'].valueMm, visit.snapshot().armed]).toEqual([2102, 'wall.1']);
 });

@@ -6,7 +6,7 @@ import type { Door } from '../domain/doors/door';
 import { levelAt } from '../domain/measuring/assessment';
 import type { Level } from '../domain/measuring/deviation';
 import { changeMethod, enterReading, type Refusal, type Site, type Target } from '../domain/measuring/enter';
-import type { Measurement, Method } from '../domain/measuring/measurement';
+import { POINTS, type Measurement, type Method, type Point } from '../domain/measuring/measurement';
 import { methodOf, nextEmptyPoint } from '../domain/measuring/method';
 import type { Edit } from '../domain/merge/edit';
 import { requireDoor } from '../domain/order/doors';
@@ -40,6 +40,17 @@ export function startVisit(store: Store, opened: OrderState, doorId: string) {
   function arm(armed: Target | null): void {
     snapshot = { armed, canUndo: undoable.length > 0 };
     for (const listener of listeners) listener();
+  }
+
+  /** The flag is raised for the shot to come, so a field that still needs one stays armed. */
+  function armedAfterDatum(state: OrderState): Target | null {
+    const { armed } = snapshot;
+    const door = requireDoor(state, doorId);
+    const isError = (point: Point) => levelAt(door, state.order, point) === 'error';
+    const wrongHeight = POINTS.height.find(isError);
+    if (wrongHeight) return wrongHeight;
+    if (!armed || armed === 'downward') return nextEmpty(state);
+    return !door[armed] || isError(armed) ? armed : nextEmpty(state, armed);
   }
 
   async function save(decide: Decide): Promise<OrderState | Refusal> {
@@ -90,7 +101,10 @@ export function startVisit(store: Store, opened: OrderState, doorId: string) {
     editAndGoOn: (decide: Decide) => saveThenArm(decide, nextEmpty),
 
     changeMethod: (change: Partial<Method>) =>
-      saveThenArm((door, state, site) => changeMethod(state, door, change, site), nextEmpty),
+      saveThenArm(
+        (door, state, site) => changeMethod(state, door, change, site),
+        change.datum === undefined ? nextEmpty : armedAfterDatum,
+      ),
 
     undo: () =>
       steps.add(async () => {

@@ -1,12 +1,14 @@
 import type { KeyboardEvent, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, Platform, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView, Platform, ScrollView, useWindowDimensions, View } from 'react-native';
 import { Modal, Portal } from 'react-native-paper';
 import { IconButton } from './Button';
 import { Layer, useDialogLayer } from './layers';
 import { Column, Row } from './layout';
 import { Text } from './Text';
 import { CORNER, space, themedStyles } from './theme';
+
+const WIDEST = 480;
 
 interface Props {
   title: string;
@@ -32,6 +34,8 @@ function takeFocus(view: View | null): void {
 export function Dialog({ title, onClose, actions, rows, children }: Props) {
   const { t } = useTranslation();
   const styles = useStyles();
+  // On iOS Paper would give `width` and `maxWidth` to different views, which leaves the dialog off centre.
+  const width = Math.min(WIDEST, useWindowDimensions().width - 2 * space.m);
   const layer = useDialogLayer();
   const onKeyUp = ({ key }: KeyboardEvent) => {
     if (key === 'Escape') onClose();
@@ -48,7 +52,7 @@ export function Dialog({ title, onClose, actions, rows, children }: Props) {
               onDismiss={onClose}
               overlayAccessibilityLabel={t('common.dismiss')}
               style={styles.margin}
-              contentContainerStyle={styles.place}
+              contentContainerStyle={[styles.place, { width }]}
             >
               <View
                 ref={takeFocus}
@@ -83,7 +87,7 @@ export function Dialog({ title, onClose, actions, rows, children }: Props) {
 const useStyles = themedStyles(({ paper, ink, line }) => ({
   fill: { flex: 1 },
   margin: { padding: space.m },
-  place: { width: '100%', maxWidth: 480, maxHeight: '100%', alignSelf: 'center' },
+  place: { maxHeight: '100%', alignSelf: 'center' },
   sheet: {
     flexShrink: 1,
     maxHeight: '100%',

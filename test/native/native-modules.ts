@@ -5,7 +5,7 @@ jest.mock('react-native-worklets', () => jest.requireActual('react-native-workle
 jest.mock('expo-constants', () => ({
   ...jest.requireActual('expo-constants'),
   __esModule: true,
-  default: { expoConfig: jest.requireActual('../../app.config') },
+  default: { expoConfig: { version: '1.0.0', extra: { planTextReader: 'pdfium' } } },
 }));
 jest.mock('react-native-pdf', () => 'Pdf');
 jest.mock('react-native-webview', () => ({ WebView: 'WebView' }));

@@ -7,13 +7,16 @@ import { pinId } from '../plans/pin';
 import { NOMINAL_FIELDS, nominalOf, type Door, type Nominal } from './door';
 
 /** Changes nominal values. One that is changed back is no change any more, and a new build-up recomputes the height. */
-export function editNominal(door: Door, values: Partial<Nominal>): Edit[] {
+export function editNominal(door: Door, values: Partial<Nominal>, defaultBuildUpMm = 0): Edit[] {
   const current = nominalOf(door);
   const differing = NOMINAL_FIELDS.filter((field) => values[field] !== undefined && values[field] !== current[field]);
   const edited = differing.map(
     (field) => [`edited.${field}`, values[field] === door.original.nominal[field] ? undefined : values[field]] as const,
   );
-  const heights = typeof values.buildUpMm === 'number' ? heightsWithBuildUp(door, values.buildUpMm) : {};
+  const heights =
+    typeof values.buildUpMm === 'number' || differing.includes('buildUpMm')
+      ? heightsWithBuildUp(door, values.buildUpMm ?? defaultBuildUpMm)
+      : {};
   if (!heights) throw new AppError('buildUpTooThick');
   return [put('door', door.id, { ...Object.fromEntries(edited), ...heights })];
 }

@@ -65,3 +65,9 @@ test('the keypad takes millimetres, and the metres that a keyboard meter types',
     null,
   ]);
 });
+
+test('taking a measured size leaves out what was accepted before', () => {
+  const door = doorWith({ 'width.1': 870 }, { wallMm: 125 });
+  const later = { ...door, ...acceptDeviation(door, orderOn(), 'Rework')[0].values, 'wall.1': measured(150) };
+  expect(sizesToTake(later, orderOn())).toEqual({ wallMm: 150 });
+});

@@ -17,8 +17,15 @@ export function deviatingFindings(door: Door, order: Order): (Finding & { dimens
   });
 }
 
+/** A deviation that was accepted is settled, whatever is decided about a later one. */
+export function openFindings(door: Door, order: Order): ReturnType<typeof deviatingFindings> {
+  return deviatingFindings(door, order).filter(
+    ({ dimension, deviationMm }) => deviationMm !== door.accepted?.deviationsMm[DIMENSIONS.indexOf(dimension)],
+  );
+}
+
 export function pointToMeasureAgain(door: Door, order: Order): Point | null {
-  const [first] = deviatingFindings(door, order);
+  const [first] = openFindings(door, order);
   return (first && POINTS[first.dimension].find((point) => door[point] === first.governing)) ?? null;
 }
 
@@ -26,7 +33,7 @@ export function pointToMeasureAgain(door: Door, order: Order): Point | null {
 export function sizesToTake(door: Door, order: Order): Partial<Pick<Nominal, `${Dimension}Mm`>> {
   const offsets = { ...openingOffset(order.sizeBasis), wallMm: 0 };
   return Object.fromEntries(
-    deviatingFindings(door, order).map(({ dimension, governing }) => [
+    openFindings(door, order).map(({ dimension, governing }) => [
       `${dimension}Mm`,
       governing.valueMm - offsets[`${dimension}Mm`],
     ]),

@@ -12,6 +12,8 @@ import { CHANGE_LOOKS } from './change-looks';
 
 const RING_RADIUS_PT = 36;
 const SMALLEST_RADIUS_DP = 9;
+/** iOS keeps each ring as a bitmap of its full size. */
+const LARGEST_RADIUS_DP = 72;
 const CAPTION_DP = 260;
 
 /** When a whole floor was renumbered, only the changes nearest to the middle of the view are ringed. */
@@ -30,7 +32,7 @@ interface Props {
 export const ChangeRings = memo(function ChangeRings({ viewport, pair, changes, chosen, only }: Props) {
   const { t } = useTranslation();
   const { frame, settled } = viewport;
-  const radius = Math.max(SMALLEST_RADIUS_DP, RING_RADIUS_PT * dpPerPt(settled, frame));
+  const radius = Math.min(LARGEST_RADIUS_DP, Math.max(SMALLEST_RADIUS_DP, RING_RADIUS_PT * dpPerPt(settled, frame)));
   const circle = { left: -radius, top: -radius, width: 2 * radius, height: 2 * radius, borderRadius: radius };
   const offCentre = ({ x, y }: PagePoint) => Math.hypot(x - settled.x, y - settled.y);
   const rings = changes
@@ -66,7 +68,7 @@ export const ChangeRings = memo(function ChangeRings({ viewport, pair, changes, 
 });
 
 const styles = StyleSheet.create({
-  ring: { position: 'absolute', borderWidth: 2 },
+  ring: { position: 'absolute', borderWidth: 2, overflow: 'hidden' },
   dashed: { borderStyle: 'dashed' },
   caption: { position: 'absolute', left: -CAPTION_DP / 2, width: CAPTION_DP, alignItems: 'center' },
   name: {

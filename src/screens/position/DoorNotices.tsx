@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { put } from '../../domain/merge/edit';
 import { doorIdsInConflict } from '../../domain/order/doors';
+import { questionsOf } from '../../domain/plans/questions';
 import { Button } from '../../ui/Button';
 import { Notice } from '../../ui/Notice';
 import { useStack } from '../shell/routes';
@@ -20,6 +21,15 @@ export function DoorNotices({ state, door, edit }: AtDoor & Pick<Entry, 'edit'>)
             gloved
             label={t('position.chooseValue')}
             onPress={() => navigation.navigate('Conflicts', { orderId: state.order.id })}
+          />
+        </Notice>
+      )}
+      {questionsOf(state).has(door.id) && (
+        <Notice tone="warning" title={t('review.pinUnconfirmed')} message={t('review.pinUnconfirmedMessage')}>
+          <Button
+            gloved
+            label={t('review.checkPin')}
+            onPress={() => navigation.navigate('Plan', { orderId: state.order.id, doorId: door.id })}
           />
         </Notice>
       )}

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { dimensionOfTarget, type Target } from '../../domain/measuring/enter';
 import type { Dimension, Measurement } from '../../domain/measuring/measurement';
 import { methodOf } from '../../domain/measuring/method';
+import { readTypedLength } from '../../domain/measuring/typed';
 import { put } from '../../domain/merge/edit';
 import { useServices } from '../../hooks/services';
 import { Page } from '../../ui/Screen';
@@ -10,7 +11,7 @@ import { space, useWide } from '../../ui/theme';
 import { Attachments } from '../attachments/Attachments';
 import { MeterBar } from '../devices/MeterBar';
 import { DoorReport } from '../report/DoorReport';
-import { DoorPlanNotices } from '../size-check/DoorPlanNotices';
+import { PlanSizeNotice } from '../size-check/PlanSizeNotice';
 import { targetName, type AtDoor } from './at-door';
 import { DimensionBlock } from './DimensionBlock';
 import { DoorNotices } from './DoorNotices';
@@ -39,13 +40,18 @@ export function DoorSheet({ footer, ...at }: AtDoor & { footer: ReactNode }) {
   const wide = useWide();
   const active = typed !== null ? 'manual' : connected ? 'laser' : null;
 
-  const choose = (target: Target) => {
-    visit.arm(target);
-    if (active !== 'laser') setTyped('');
-  };
   const fill = (taken: Measurement) => {
     setTyped(taken.source === 'manual' ? '' : null);
     enter(taken);
+  };
+  const enterTyped = (valueMm: number) => fill({ valueMm, source: 'manual', takenAt: store.now() });
+  const choose = (target: Target) => {
+    if (target === armed && typed) return;
+    // Going on to another field saves what was typed, as it does in any form.
+    const typedMm = readTypedLength(typed ?? '');
+    if (typedMm !== null) enterTyped(typedMm);
+    visit.arm(target);
+    if (active !== 'laser') setTyped('');
   };
   const block = (dimension: Dimension) => ({
     ...at,
@@ -68,7 +74,7 @@ export function DoorSheet({ footer, ...at }: AtDoor & { footer: ReactNode }) {
   // Below the fold, so it need not hold up a reading on its way to the screen.
   const rest = useDeferredValue<ReactNode>(
     <>
-      <DoorPlanNotices state={state} door={door} />
+      <PlanSizeNotice state={state} door={door} />
       <PointPattern method={method} onChange={changeMethod} />
       <NominalSection {...at} />
       <Attachments state={state} doorId={door.id} />
@@ -96,7 +102,7 @@ export function DoorSheet({ footer, ...at }: AtDoor & { footer: ReactNode }) {
           label={targetName(t, door, method, armed)}
           typed={typed}
           onType={setTyped}
-          onEnter={(valueMm) => fill({ valueMm, source: 'manual', takenAt: store.now() })}
+          onEnter={enterTyped}
           onClear={door[armed] && (() => edit(() => [put('door', door.id, { [armed]: undefined })]))}
           onClose={() => setTyped(null)}
         />

@@ -16,6 +16,9 @@ const DIGIT_ROWS = [
   ['7', '8', '9'],
 ];
 
+/** React Native for Web knows only the older name of `submitBehavior`. */
+const KEEP_FOCUS_IN_BROWSERS = { blurOnSubmit: false };
+
 interface Props {
   /** The armed field's name. */
   label: string;
@@ -66,8 +69,7 @@ export function Keypad({ label, typed, onType, onEnter, onClear, onClose }: Prop
           onChangeText={onType}
           onSubmitEditing={save}
           style={styles.display}
-          // React Native for Web knows only the older name of `submitBehavior`.
-          {...{ blurOnSubmit: false }}
+          {...KEEP_FOCUS_IN_BROWSERS}
         />
         {onClear && <IconButton gloved icon="eraser" label={t('position.keypad.clear')} onPress={onClear} />}
         <IconButton gloved icon="chevron-down" label={t('position.keypad.close')} onPress={onClose} />

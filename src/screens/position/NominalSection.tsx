@@ -25,7 +25,10 @@ export function NominalSection({ state, door, visit }: AtDoor) {
 
   const save = async ({ number, ...values }: DoorValues) => {
     const renumbering = number === door.number ? [] : [put('door', door.id, { number })];
-    await visit.edit((current) => [...editNominal(current, values), ...renumbering]);
+    await visit.edit((current, _state, site) => [
+      ...editNominal(current, values, site.defaultBuildUpMm),
+      ...renumbering,
+    ]);
     if (renumbering.length > 0) matchAgain();
   };
 

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { NOMINAL_FIELDS, nominalOf } from '../../domain/doors/door';
 import { assess } from '../../domain/measuring/assessment';
 import type { Point } from '../../domain/measuring/measurement';
-import { deviatingFindings, pointToMeasureAgain, sizesToTake, takeMeasuredSize } from '../../domain/measuring/settle';
+import { openFindings, pointToMeasureAgain, sizesToTake, takeMeasuredSize } from '../../domain/measuring/settle';
 import { put } from '../../domain/merge/edit';
 import { useWording } from '../../hooks/settings';
 import { Button } from '../../ui/Button';
@@ -40,7 +40,6 @@ export function Settle({
       tell(await visit.editAndGoOn((current) => takeMeasuredSize(current, order)));
   });
 
-  if (!point) return null;
   if (acceptedReason)
     return (
       <Notice title={t('position.settle.accepted')} message={acceptedReason}>
@@ -48,7 +47,8 @@ export function Settle({
       </Notice>
     );
 
-  const words = deviatingFindings(door, order).flatMap(({ dimension, deviationMm, belowModular }) => [
+  if (!point) return null;
+  const words = openFindings(door, order).flatMap(({ dimension, deviationMm, belowModular }) => [
     `${dimension === 'wall' ? `${t('door.dimension.wall')} ` : ''}${deviation(dimension, deviationMm ?? 0)}`,
     ...(belowModular ? [t('door.belowModular')] : []),
   ]);

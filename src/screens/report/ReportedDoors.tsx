@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { reportGroups, type ReportGroup } from '../../domain/attachments/overview';
@@ -6,6 +5,7 @@ import { attachmentsOf } from '../../domain/order/doors';
 import type { OrderState } from '../../domain/order/state';
 import { EmptyState } from '../../ui/EmptyState';
 import { Column, Row } from '../../ui/layout';
+import { LongList } from '../../ui/LongList';
 import { Text } from '../../ui/Text';
 import { space, themedStyles } from '../../ui/theme';
 import { ReportRow } from './ReportRow';
@@ -29,11 +29,10 @@ export function ReportedDoors({ state }: { state: OrderState }) {
   if (rows.length === 0) return <EmptyState title={t('report.emptyTitle')} message={t('report.emptyMessage')} />;
   return (
     <Column grow role="group" aria-label={t('report.doorList')}>
-      <FlashList
+      <LongList
         data={rows}
         keyExtractor={(row) => ('group' in row ? row.group : `door ${row.id}`)}
         getItemType={(row) => ('group' in row ? 'heading' : 'door')}
-        maintainVisibleContentPosition={{ disabled: true }}
         renderItem={({ item }) =>
           'group' in item ? (
             <GroupHeading {...item} />

@@ -1,4 +1,5 @@
 import { memo, useMemo } from 'react';
+import { Platform } from 'react-native';
 import type { Order } from '../../../domain/order/order';
 import { dpPerPt, visibleBox, type Camera, type Frame } from '../../../domain/viewer/camera';
 import { labelBox, leaderDp, touches } from '../../../domain/viewer/pin-layout';
@@ -49,7 +50,8 @@ export const Pins = memo(function Pins({ pins, order, frame, camera, selectedId,
   return (
     <>
       <Marks
-        box={box}
+        // Android draws an SVG into one bitmap, on its main thread.
+        box={Platform.OS === 'android' ? visibleBox(camera, frame, 0) : box}
         scale={scale}
         route={laid.filter((pin) => pin.stop)}
         crowd={near.filter((pin) => !views.has(pin))}

@@ -11,7 +11,13 @@ import { space } from '../../../ui/theme';
 import { Patch } from './OnSheet';
 import type { SheetImages } from './use-sheet-images';
 
-const AT_ONCE = { resizeMode: 'stretch', fadeDuration: 0, style: StyleSheet.absoluteFill } as const;
+// Left alone, Android fades a picture in and halves one that is larger than it likes.
+const AT_ONCE = {
+  resizeMode: 'stretch',
+  resizeMethod: 'none',
+  fadeDuration: 0,
+  style: StyleSheet.absoluteFill,
+} as const;
 
 /** The drawing itself, for `OnSheet`. */
 export function SheetImage({ label, page, images }: { label: string; page: PageSize; images: SheetImages }) {

@@ -7,7 +7,7 @@ import { useToast } from '../../ui/toast';
 import { useAction } from '../../ui/use-action';
 
 /** Files the photo that was being taken, and the caption or report that was being typed, when the app was ended. */
-export function PendingPhoto() {
+export function InterruptedWork() {
   const { t } = useTranslation();
   const services = useServices();
   const toast = useToast();

@@ -79,6 +79,7 @@ test.each([
   ['the number as a name', 'Bezeichnung;B;H\nT1;885;2010'],
   ['a description as a name', 'Pos.;Bezeichnung;B;H\nT1;Stahltür T30;885;2010'],
   ['a GUID as its tag', 'Name,Tag,Width,Height\nT1,0A1B2C3D-0000-4000-8000-0123456789AB,885,2010'],
+  ['an element id as its tag', 'Name,Tag,Width,Height\nT1,348211,885,2010'],
   ['an empty column for numbers', 'Door Number,Mark,Width,Height\n,T1,885,2010'],
   ['a door in each column', 'Türliste\nID\tT1\nAnzahl\t1\nB x H Größe\t0,885×2,010'],
 ])('a list with %s is read', async (_, content) => {
@@ -104,6 +105,20 @@ test.each([
   ['Ref,Size H x W\n1,1981 x 1524', '1 1524x1981'],
 ])('a double door gets its whole width or a reason (%#)', async (content, outcomes) => {
   expect(await outcomesOf(content)).toBe(outcomes);
+});
+
+test('a tag of digits is the door number where no name gives one', async () => {
+  expect(await outcomesOf('Name,Tag,Width,Height\nWC 1,101,885,2010')).toBe('101 885x2010');
+});
+
+test('millimetres among centimetres are not taken tenfold', async () => {
+  for (const content of [
+    'Nr;B [cm];H [cm]\n1;88,5;201\n2;885;201\n3;500 cm;225',
+    'Nr;Größe [cm]\n1;88,5/201\n2;885/201\n3;500 cm x 225 cm',
+  ])
+    expect(await outcomesOf(content)).toBe('1 885x2010, otherUnit, 3 5000x2250');
+  const { doubts } = await read('Nr;B;H;Wanddicke [cm];Bodenaufbau [cm]\n1;885;2010;24;8\n2;885;2010;115;80');
+  expect(doubts.map(({ cell }) => cell)).toEqual(['115', '80']);
 });
 
 test('a row that numbers the columns is no door', async () => {

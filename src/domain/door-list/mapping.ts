@@ -91,6 +91,15 @@ function meaningIn(header: string, nextHeader: string, cells: string[]): string 
   return new Set(cells.filter(looksLikeNumber)).size > 0.75 * cells.length ? `unique ${meaning}` : 'family';
 }
 
+/** Beside a name such as `D1`, a tag or id of digits alone is the CAD program's own, as in IFC. */
+function isElementId({ meaning, cells }: Candidate, all: Candidate[]): boolean {
+  return (
+    /^(?:tag|(?:element )?id)$/.test(meaning) &&
+    cells.every((cell) => /^\d+$/.test(cell)) &&
+    all.some((name) => name.meaning.startsWith('unique') && !name.cells.some((cell) => cell.includes(' ')))
+  );
+}
+
 /** `samples` holds some cells of each column. */
 export function proposeMapping(headers: string[], samples: string[][]): Mapping {
   const candidates = headers
@@ -100,8 +109,9 @@ export function proposeMapping(headers: string[], samples: string[][]): Mapping 
     })
     .sort((a, b) => Number(countsRows(a)) - Number(countsRows(b)));
   const mapping: Mapping = proposeSizeColumns(candidates);
+  const shown = candidates.filter((candidate) => !isElementId(candidate, candidates));
   for (const { field, meanings, suits } of RULES) {
-    const free = candidates.filter(({ index }) => !Object.values(mapping).includes(index));
+    const free = shown.filter(({ index }) => !Object.values(mapping).includes(index));
     const named = meanings.flatMap((pattern) => free.filter(({ meaning }) => pattern.test(meaning)));
     const chosen =
       named.find(({ cells }) => !suits || cells.some((cell) => suits(cell))) ??

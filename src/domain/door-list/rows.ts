@@ -4,9 +4,10 @@ import { isInRange } from '../sizes/millimetres';
 import { SMALLEST_DOOR_MM } from '../sizes/read';
 import { oneLeafCheck, unclearOrderCheck } from './double-doors';
 import { namesSizes } from './header';
-import type { ListColumn, Mapping } from './list';
+import type { LengthField, ListColumn, Mapping } from './list';
 import { isBlank, readCell, type CellValues } from './read-cell';
 import type { Row } from './table';
+import { isInSmallerUnit } from './units';
 
 export type Rejection =
   | 'noNumber'
@@ -64,6 +65,11 @@ function readRow({ row, cells }: Row, { columns, mapping }: Reading): ListedDoor
   const values: CellValues = {};
   for (const index of Object.values(mapping))
     if (columns[index]) Object.assign(values, readCell(columns[index], cellAt(index)));
+  const isStray = (field: LengthField) => {
+    const column = columns[mapping[field] ?? -1];
+    return column && isInSmallerUnit(field, values[field] ?? 0, column, cellAt(mapping[field]));
+  };
+  for (const field of ['wallMm', 'buildUpMm'] as const) if (isStray(field)) values[field] = null;
   const { number = '', widthMm = 0, heightMm = 0, ...rest } = values;
 
   const first = cells.find(Boolean) ?? '';
@@ -72,6 +78,7 @@ function readRow({ row, cells }: Row, { columns, mapping }: Reading): ListedDoor
     : (sizeFault(values.widthMm, cellAt(mapping.widthMm), 'noWidth') ??
       sizeFault(values.heightMm, cellAt(mapping.heightMm), 'noHeight'));
   if (TOTAL.test(number) || (TOTAL.test(first) && (fault || /^\S+$/.test(first)))) return 'total';
+  if (!fault && (['widthMm', 'heightMm'] as const).some(isStray)) return 'otherUnit';
   if (!fault) return { kind: 'door', row, cells, number, nominal: { ...UNKNOWN, ...rest, widthMm, heightMm } };
   const standsAlone = cells.filter(Boolean).length === 1;
   return standsAlone && (FLOOR_HEADING.test(first) || !/\d/.test(first)) ? 'heading' : fault;

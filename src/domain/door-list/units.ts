@@ -1,8 +1,9 @@
 import type { Unit } from '../sizes/millimetres';
 import { readFigure, readFigurePair, sizeFromFigures, toMillimetres } from '../sizes/read';
 import { best } from './best';
-import type { LengthField, ListUnit, Mapping, Units } from './list';
+import type { LengthField, ListColumn, ListUnit, Mapping, Units } from './list';
 import { sharesSizeCell } from './mapping';
+import { readCell } from './read-cell';
 
 /** What most of a list's doors measure. The ranges are narrow enough to tell one unit from the next. */
 const USUAL_MM: Record<LengthField, [number, number]> = {
@@ -21,6 +22,12 @@ function usualShare(field: LengthField, valuesMm: number[]): number {
   const [leastMm, mostMm] = USUAL_MM[field];
   const usual = valuesMm.filter((valueMm) => valueMm >= leastMm && valueMm <= mostMm);
   return valuesMm.length === 0 ? 1 : usual.length / valuesMm.length;
+}
+
+/** Among centimetres, `885` is no door of 8850 mm: it is too large, and usual in a smaller unit. */
+export function isInSmallerUnit(field: LengthField, valueMm: number, column: ListColumn, cell: string): boolean {
+  const readIn = (unit: Unit) => readCell({ order: 'widthFirst', ...column, unit }, cell)[field] ?? 0;
+  return valueMm > USUAL_MM[field][1] && usualShare(field, METRIC.map(readIn)) > 0;
 }
 
 /**

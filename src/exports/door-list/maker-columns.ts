@@ -4,6 +4,7 @@ import { unitIn } from '../../domain/door-list/header-words';
 import { isLengthField, LIST_FIELDS, newestFirst, type ListColumn, type ListField } from '../../domain/door-list/list';
 import { isUnknown } from '../../domain/door-list/plan-import';
 import { readCell } from '../../domain/door-list/read-cell';
+import { isInSmallerUnit } from '../../domain/door-list/units';
 import { writeLength, writeSize, type DecimalMark } from '../../domain/door-list/write-cell';
 import { nominalOf, type Door, type NominalField } from '../../domain/doors/door';
 import type { OrderState } from '../../domain/order/state';
@@ -72,9 +73,16 @@ export function makerColumns(state: OrderState, doors: Door[], wording: Wording,
     if (typeof value !== 'number') return value ?? '';
     // In an empty column whose header names no unit, a bare figure could be read either way.
     const model = like(Boolean) ?? (unitIn(column.header) ? '' : '0 mm');
-    return column.field === 'size'
-      ? writeSize(now, column, model, decimalMark)
-      : writeLength(value, column.unit ?? 'mm', model, decimalMark);
+    const write = (pattern: string) =>
+      column.field === 'size'
+        ? writeSize(now, column, pattern, decimalMark)
+        : writeLength(value, column.unit ?? 'mm', pattern, decimalMark);
+    const text = write(model);
+    // A bare 500 among centimetres would be turned down as stray millimetres when it is imported again.
+    const isStray = fieldsOf(column).some(
+      (one) => isLengthField(one) && isInSmallerUnit(one, now[one] ?? 0, column, text),
+    );
+    return isStray ? write(column.field === 'size' ? '0 mm x 0 mm' : '0 mm') : text;
   }
 
   function cellsOf(door: Door): SheetCell[] {

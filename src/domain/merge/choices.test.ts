@@ -113,3 +113,20 @@ test('a door added on site joins the listed door of its number, with all its wor
   expect([...state.pins.values()]).toEqual([{ id: `plan/${T9}`, placed }]);
   expect(state.floors.get('eg').route).toEqual([T9, T1]);
 });
+
+test('two tablets that join two doors, each its own way, lose neither', async () => {
+  const [office, site] = [await newTablet(), await newTablet()];
+  const { id } = (await newOrder(office)).order;
+  const found = (doorId, widthMm) => [
+    ...addDoor(doorId, 'X1', NOMINAL),
+    put('door', doorId, { 'width.1': measured(widthMm) }),
+  ];
+  await editOrder(office.store, id, () => [...found('a', 901), ...found('b', 903)]);
+  await passAsFile(office, site, id);
+  await editOrder(office.store, id, (state) => joinDoors(state, 'a', 'b'));
+  await editOrder(site.store, id, (state) => joinDoors(state, 'b', 'a'));
+  await passAsFile(site, office, id);
+  const state = await editOrder(office.store, id, () => []);
+  expect(['a', 'b'].map((doorId) => state.doors.get(doorId)['width.1'].valueMm)).toEqual([901, 903]);
+  expect(doorIdsInConflict(state)).toEqual(new Set(['a', 'b']));
+});

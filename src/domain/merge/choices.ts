@@ -1,11 +1,11 @@
-import { hasMeasurement, isAddedOnSite, nominalOf, type Door, type DoorFields } from '../doors/door';
+import { hasMeasurement, isAddedOnSite, NOMINAL_FIELDS, nominalOf, type Door, type DoorFields } from '../doors/door';
 import { DIMENSIONS, POINTS } from '../measuring/measurement';
 import { attachmentsOf, requireDoor } from '../order/doors';
 import type { OrderState } from '../order/state';
 import { pinId } from '../plans/pin';
 import { followBuildUp } from './after-merge';
 import type { Conflict, EntityRef } from './change';
-import { put, remove, settle, type Edit } from './edit';
+import { keep, put, remove, settle, type Edit } from './edit';
 
 export function isInOrder(state: OrderState, { kind, entityId }: EntityRef): boolean {
   return kind === 'order' || state[`${kind}s`].has(entityId);
@@ -15,6 +15,17 @@ export function isInOrder(state: OrderState, { kind, entityId }: EntityRef): boo
 export function choose(state: OrderState, conflict: Conflict, value: unknown): Edit[] {
   const door = conflict.kind === 'door' && state.doors.get(conflict.entityId);
   return [settle(conflict, value), ...(door ? followBuildUp({ ...door, [conflict.field]: value }) : [])];
+}
+
+/** Where the site changed a value and a new list came to say the same, there is nothing to choose. */
+export function settleAsListed({ conflicts, doors }: OrderState): Edit[] {
+  const rivalRows = new Set(conflicts.filter(({ field }) => field === 'original').map(({ entityId }) => entityId));
+  return conflicts.flatMap((conflict) => {
+    const field = NOMINAL_FIELDS.find((one) => conflict.field === `edited.${one}`);
+    if (!field || rivalRows.has(conflict.entityId)) return [];
+    const listed = doors.get(conflict.entityId)?.original.nominal[field];
+    return conflict.options.every(({ value = listed }) => value === listed) ? settle(conflict, undefined) : [];
+  });
 }
 
 /** A dimension's points come from one door: the smallest of two technicians' widths is neither's result. */
@@ -40,7 +51,7 @@ function moveBelongings(state: OrderState, fromId: string, toId: string): Edit[]
   const pins = [...state.plans.keys()].flatMap((planId) => {
     const [from, to] = [pinId(planId, fromId), pinId(planId, toId)];
     const { id: _id, ...fields } = { ...state.pins.get(from), ...state.pins.get(to) };
-    return [put('pin', to, fields), remove('pin', from)];
+    return [put('pin', to, fields), keep('pin', to), remove('pin', from)];
   });
   const routes = [...state.floors.values()].map(({ id, route }) =>
     put('floor', id, { route: route && [...new Set(route.map((stop) => (stop === fromId ? toId : stop)))] }),
@@ -62,6 +73,8 @@ export function joinDoors(state: OrderState, chosenId: string, otherId: string):
     put('door', staying.id, work),
     ...followBuildUp({ ...staying, ...work }),
     ...moveBelongings(state, going.id, staying.id),
+    // Another tablet may be joining them the other way round.
+    keep('door', staying.id),
     remove('door', going.id),
   ];
 }

@@ -6,7 +6,8 @@ import { measured } from '../../test/support/tablet';
 import { listedDoorId } from '../domain/doors/number';
 import { put } from '../domain/merge/edit';
 import { placePin } from '../domain/plans/place-pin';
-import { currentPlacements } from '../domain/plans/placements';
+import { currentPlacements, currentPlans } from '../domain/plans/placements';
+import { leaveOut } from '../domain/plans/versions/floors';
 import { unwatched } from '../domain/task';
 import { compareVersions } from './compare-versions';
 import { deletePlan, makeVersionCurrent } from './versions';
@@ -99,7 +100,7 @@ test('pins go to their own sheet when a version’s PDFs arrive one by one', asy
   const eastId = await order.import([east]);
   await order.edit(() => placePin(eastId, listedDoorId('Hatch'), { page: 1, x: 0.5, y: 0.5 }));
   await order.import([shifted(west, 10, 0)], B);
-  expect(await order.pins()).not.toHaveProperty('Hatch');
+  expect((await order.pins()).Hatch).toMatchObject({ x: 600, y: 400, asks: false });
   await order.import([shifted(east, 0, 90)], B);
   expect((await order.pins()).Hatch).toMatchObject({ x: 600, y: 490, asks: 'carried' });
 });
@@ -114,4 +115,31 @@ test('a scan takes over only the user’s pins, and deleting it brings the old v
   await deletePlan(order.tablet, order.id, scanId);
   expect(await order.pins()).toMatchObject({ D200: doorAt(0), Hatch: { asks: false } });
   expect([(await order.state()).pins.size, (await order.tablet.files.list(order.id)).length]).toEqual([2, 1]);
+});
+
+test('a PDF that the new version does not replace stays in use', async () => {
+  const order = await planOrder(NUMBERS);
+  const inUse = async () => new Set(currentPlans(await order.state()).map(({ id }) => id));
+  const compare = async (...labels) =>
+    compareVersions(order.tablet, await order.state(), 'ground', labels[0], labels[1]);
+  const use = (versionLabel) =>
+    makeVersionCurrent(order.tablet, order.id, { floorId: 'ground', versionLabel }, unwatched);
+  // Both sheets show the two doors at their seam.
+  const [west, east] = [atDoors(NUMBERS).slice(0, 7), atDoors(NUMBERS).slice(5)];
+  const [westA, eastA] = [await order.import([west]), await order.import([east])];
+  const westB = await order.import([west.map(moving('D200', 0, 60))], B);
+  expect(await inUse()).toEqual(new Set([westB, eastA]));
+  expect(Object.keys(await order.pins())).toEqual(NUMBERS);
+  expect((await compare('A', 'B')).changes).toMatchObject([{ number: 'D200', kind: 'moved' }]);
+
+  const eastC = await order.import([shifted(east, 10, 0)], { versionLabel: 'C' });
+  await use('A');
+  expect(await inUse()).toEqual(new Set([westA, eastA]));
+  await use('C');
+  expect(await inUse()).toEqual(new Set([westB, eastC]));
+
+  const scan = await order.import([[]], { versionLabel: 'D' });
+  expect((await compare('C', 'D')).readable).toBe(false);
+  await order.edit((state) => leaveOut([state.plans.get(scan)], westB));
+  expect(await inUse()).toEqual(new Set([scan, eastC]));
 });

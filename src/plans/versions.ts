@@ -4,8 +4,11 @@ import { editOrder } from '../data/write-order';
 import { put, type Edit } from '../domain/merge/edit';
 import type { OrderState } from '../domain/order/state';
 import { pinMatches } from '../domain/plans/pin-matches';
+import { currentPlans } from '../domain/plans/placements';
+import { floorId as idOfFloor, type Plan } from '../domain/plans/plan';
 import { carryOver } from '../domain/plans/versions/carry-over';
-import { plansOfVersion, removePlan } from '../domain/plans/versions/floors';
+import { replaces } from '../domain/plans/versions/compare';
+import { floorsWithVersions, isKeptBy, plansOfVersion, removePlan, versionsOf } from '../domain/plans/versions/floors';
 import type { Reading } from '../domain/plans/versions/pair-sheets';
 import { stopIfCancelled, unwatched, type Task } from '../domain/task';
 import { inTurn } from './in-turn';
@@ -24,20 +27,60 @@ export async function prepareTakeOver(
   { floorId, versionLabel }: VersionRef,
   arriving: Reading[],
 ): Promise<(state: OrderState) => Edit[]> {
-  const floor = state.floors.get(floorId);
-  const previousVersion = floor?.currentVersion === versionLabel ? floor.previousVersion : floor?.currentVersion;
-  const oldPlans = plansOfVersion(state, floorId, previousVersion);
+  const versions = versionsOf(state, floorId);
+  const current = versions.find(({ isCurrent }) => isCurrent);
+  const joins = current?.label === versionLabel;
+  const previousVersion = joins ? state.floors.get(floorId)?.previousVersion : current?.label;
+  const before = [...new Set([...plansOfVersion(state, floorId, previousVersion), ...(joins ? current.kept : [])])];
   const becomeCurrent = put('floor', floorId, { currentVersion: versionLabel, previousVersion });
-  if (oldPlans.length === 0) return () => [becomeCurrent];
+  if (before.length === 0) return () => [becomeCurrent];
 
-  const sheets = plansOfVersion(state, floorId, versionLabel);
+  const isOwn = (plan: Plan) => plan.versionLabel === versionLabel;
+  const sheets = plansOfVersion(state, floorId, versionLabel).filter((plan) => isOwn(plan) || !before.includes(plan));
   const earlier = sheets.filter(({ id }) => !arriving.some(({ plan }) => plan.id === id));
-  const oldVersion = await readPlans(services, state, oldPlans, unwatched);
-  const newVersion = [...arriving, ...(await readPlans(services, state, earlier, unwatched))].sort(
-    (a, b) => sheets.indexOf(a.plan) - sheets.indexOf(b.plan),
-  );
+  const oldVersion = await readPlans(services, state, before, unwatched);
+  const readings = [...arriving, ...(await readPlans(services, state, earlier, unwatched))];
+  const newVersion = sheets.flatMap(({ id }) => readings.filter(({ plan }) => plan.id === id));
   const comparison = await services.background.compareReadings(oldVersion, newVersion, doorNumbersOf(state));
-  return (latest) => [becomeCurrent, ...carryOver(latest, { ...comparison, oldPlans, newVersion, arriving })];
+
+  // Going back to an earlier version keeps nothing of a later one.
+  const labels = versions.map(({ label }) => label);
+  const older = before.filter((plan) => labels.indexOf(plan.versionLabel) < labels.indexOf(versionLabel));
+  const own = newVersion
+    .filter(({ plan }) => isOwn(plan))
+    .map((now) => {
+      const replaced = oldVersion.filter((old) => replaces(now, old, comparison.pairs)).map(({ plan }) => plan.id);
+      const { id, keptPlans = older.map((plan) => plan.id) } = now.plan;
+      return { id, keptPlans: keptPlans.filter((planId) => !replaced.includes(planId)) };
+    });
+  const oldPlans = before.filter((plan) => !isOwn(plan) && !isKeptBy(own, plan.id));
+  return (latest) => [
+    becomeCurrent,
+    ...own.map(({ id, keptPlans }) => put('plan', id, { keptPlans })),
+    ...carryOver(latest, { ...comparison, oldPlans, newVersion, arriving }),
+  ];
+}
+
+/** After a merge: carries over what the side `behind` did on plans that the side `ahead` had replaced. */
+export function catchUp(services: PlanServices, behind: OrderState, ahead: OrderState): Promise<void> {
+  return inTurn(services.store, async () => {
+    const state = await readOrder(services.store, ahead.order.id);
+    if (state.revision === ahead.revision) return;
+    const lacks = (plans: Plan[], plan: Plan) => !plans.some(({ id }) => id === plan.id);
+    for (const floor of floorsWithVersions(state)) {
+      const inUse = (side: OrderState) => currentPlans(side).filter((plan) => idOfFloor(plan.floorLabel) === floor.id);
+      const [before, now] = [inUse(behind), inUse(state)];
+      const oldPlans = before.filter((plan) => lacks(now, plan));
+      if (oldPlans.length === 0) continue;
+      const oldVersion = await readPlans(services, state, before, unwatched);
+      const newVersion = await readPlans(services, state, now, unwatched);
+      const arriving = newVersion.filter(({ plan }) => lacks(before, plan));
+      const comparison = await services.background.compareReadings(oldVersion, newVersion, doorNumbersOf(state));
+      await editOrder(services.store, state.order.id, (latest) =>
+        carryOver(latest, { ...comparison, oldPlans, newVersion, arriving, settled: ahead }),
+      );
+    }
+  });
 }
 
 export function makeVersionCurrent(

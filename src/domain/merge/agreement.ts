@@ -17,7 +17,7 @@ const ESSENCES: Essences = {
     listIndex: bookkeeping,
     method: bookkeeping,
   },
-  plan: { hasText: bookkeeping, becomesCurrent: bookkeeping },
+  plan: { hasText: bookkeeping, becomesCurrent: bookkeeping, keptPlans: bookkeeping },
   floor: { previousVersion: bookkeeping, routeCarried: bookkeeping },
   pin: { match: bookkeeping, placed: (spot) => spot && [spot.page, spot.x, spot.y] },
 };

@@ -3,7 +3,8 @@ import { naturalKey, sortByKey } from '../doors/number';
 import { memoize } from '../memoize';
 import type { OrderState } from '../order/state';
 import { hitOf, pinOwners, type Hit, type Pin } from './pin';
-import { floorId, type Plan } from './plan';
+import type { Plan } from './plan';
+import { floorsWithVersions } from './versions/floors';
 
 /** A pin that is on its plan. */
 export interface Placement {
@@ -18,11 +19,12 @@ type Pins = OrderState['pins'];
 type Floors = OrderState['floors'];
 type PlanState = Pick<OrderState, 'plans' | 'floors' | 'pins'>;
 
-const currentOf = memoize((plans: Plans, floors: Floors): Plan[] =>
-  sortByKey(plans.values(), (plan) => naturalKey(`${plan.floorLabel} ${plan.title} ${plan.id}`)).filter(
-    (plan) => floors.get(floorId(plan.floorLabel))?.currentVersion === plan.versionLabel,
-  ),
-);
+const currentOf = memoize((plans: Plans, floors: Floors): Plan[] => {
+  const inUse = floorsWithVersions({ plans, floors })
+    .flatMap(({ versions }) => versions.filter(({ isCurrent }) => isCurrent))
+    .flatMap((version) => [...version.plans, ...version.kept]);
+  return sortByKey(inUse, (plan) => naturalKey(`${plan.floorLabel} ${plan.title} ${plan.id}`));
+});
 
 /** The sheets of each floor's current version. */
 export function currentPlans(state: PlanState): Plan[] {

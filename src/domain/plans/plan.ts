@@ -21,6 +21,8 @@ export const planSchema = z.object({
   hasText: z.boolean().optional(),
   /** Until its text has been read: its version is then to become the floor's current one. */
   becomesCurrent: z.literal(true).optional(),
+  /** The ids of earlier versions' PDFs that this one does not replace. */
+  keptPlans: z.array(z.string()).optional(),
 });
 export type Plan = Readonly<z.infer<typeof planSchema> & { id: string }>;
 

@@ -1,7 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { editOrder } from '../../data/write-order';
 import type { OrderState } from '../../domain/order/state';
-import type { FloorVersions } from '../../domain/plans/versions/floors';
+import type { Plan } from '../../domain/plans/plan';
+import { leaveOut, type FloorVersions } from '../../domain/plans/versions/floors';
 import { useServices } from '../../hooks/services';
 import { makeVersionCurrent } from '../../plans/versions';
 import { Badge } from '../../ui/Badge';
@@ -27,6 +29,9 @@ export function FloorSection({ state, floor }: { state: OrderState; floor: Floor
       makeVersionCurrent(services, orderId, { floorId: floor.id, versionLabel: version }, task),
     ),
   );
+  const leave = useAction((sheets: Plan[], planId: string) =>
+    editOrder(services.store, orderId, () => leaveOut(sheets, planId)),
+  );
 
   const compare = floor.versions.length > 1 && (
     <Button
@@ -39,7 +44,7 @@ export function FloorSection({ state, floor }: { state: OrderState; floor: Floor
   );
   return (
     <Section title={floor.label} action={compare} rows>
-      {[...floor.versions].reverse().map(({ label: version, isCurrent, plans }) => (
+      {[...floor.versions].reverse().map(({ label: version, isCurrent, plans, kept }) => (
         <Column key={version} role="group" aria-label={t('plans.versionNamed', { version })}>
           <Row justify="space-between" style={styles.version}>
             <Text variant="strong">{t('plans.versionNamed', { version })}</Text>
@@ -55,6 +60,9 @@ export function FloorSection({ state, floor }: { state: OrderState; floor: Floor
           </Row>
           {plans.map((plan) => (
             <PlanRow key={plan.id} state={state} plan={plan} />
+          ))}
+          {kept.map((plan) => (
+            <PlanRow key={plan.id} state={state} plan={plan} onLeaveOut={() => leave(plans, plan.id)} />
           ))}
         </Column>
       ))}

@@ -14,7 +14,14 @@ import { useAction } from '../../ui/use-action';
 import { PlanThumbnail } from '../plan/PlanThumbnail';
 import { useStack } from '../shell/routes';
 
-export function PlanRow({ state, plan }: { state: OrderState; plan: Plan }) {
+interface Props {
+  state: OrderState;
+  plan: Plan;
+  /** Given where the row stands under a later version that keeps this PDF in use. */
+  onLeaveOut?: () => void;
+}
+
+export function PlanRow({ state, plan, onLeaveOut }: Props) {
   const { t, date } = useWording();
   const services = useServices();
   const navigation = useStack();
@@ -23,6 +30,7 @@ export function PlanRow({ state, plan }: { state: OrderState; plan: Plan }) {
   const name = plan.title;
   const placed = pinCountOn(state, plan.id);
   const progress = plan.hasText === undefined ? t('plans.beingRead') : t('plans.placed', { placed });
+  const origin = onLeaveOut ? t('plans.keptFrom', { version: plan.versionLabel }) : date(plan.importedAt);
   const cause = plan.hasText === false ? 'scan' : plan.hasText && state.doors.size > 0 && 'noneFound';
 
   const open = () => navigation.navigate('Plan', { orderId, planId: plan.id });
@@ -37,7 +45,7 @@ export function PlanRow({ state, plan }: { state: OrderState; plan: Plan }) {
     <>
       <ListRow
         title={name}
-        detail={`${t('plans.sheets', { count: plan.pages.length })} · ${progress}\n${date(plan.importedAt)}`}
+        detail={`${t('plans.sheets', { count: plan.pages.length })} · ${progress}\n${origin}`}
         leading={<PlanThumbnail orderId={orderId} plan={plan} width={84} />}
         onPress={open}
         actions={
@@ -45,7 +53,9 @@ export function PlanRow({ state, plan }: { state: OrderState; plan: Plan }) {
             label={t('plans.more', { name })}
             items={[
               { label: t('plans.openOriginal'), icon: 'file-pdf-box', onPress: openOriginal },
-              { label: t('plans.delete'), icon: 'trash-can-outline', danger: true, onPress: askToDelete },
+              onLeaveOut
+                ? { label: t('plans.leaveOut'), icon: 'minus-circle', onPress: onLeaveOut }
+                : { label: t('plans.delete'), icon: 'trash-can-outline', danger: true, onPress: askToDelete },
             ]}
           />
         }

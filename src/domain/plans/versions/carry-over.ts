@@ -1,6 +1,8 @@
-import { hasMeasurement } from '../../doors/door';
+import { dequal } from 'dequal';
+import type { Door } from '../../doors/door';
 import { normaliseNumber } from '../../doors/number';
 import { groupBy } from '../../group-by';
+import { ALL_POINTS } from '../../measuring/measurement';
 import { put, type Edit } from '../../merge/edit';
 import { doorByNumber } from '../../order/doors';
 import type { OrderState } from '../../order/state';
@@ -12,10 +14,13 @@ import { carryPlace, isSamePlace, type Reading, type SheetPair } from './pair-sh
 
 /** The step from one version of a floor to the next. */
 export interface Succession extends Comparison {
+  /** The PDFs that go out of use. */
   oldPlans: Plan[];
   newVersion: Reading[];
   /** The PDFs that take over now. Others of their version may have done so before. */
   arriving: Reading[];
+  /** After a merge, the side that had the new version. The work that it holds needs no carrying. */
+  settled?: OrderState;
 }
 
 /** What the user's word on an old pin means for the new version, where the door's number stands at `hits`. */
@@ -41,37 +46,42 @@ function carriedPin(
   return { planId: newPlanId, placed: sameTag && !placed.carried ? hit : { ...hit, carried: true } };
 }
 
-function carryPins(state: OrderState, { pairs, newVersion }: Succession, oldPins: Pin[]): Edit[] {
+function carryPins(state: OrderState, { pairs, newVersion, settled }: Succession, oldPins: Pin[]): Edit[] {
   const found = newVersion.flatMap(({ plan, findings }) =>
     findings.matches.flatMap(([key, { hits }]) => hits.map((hit) => ({ key, place: { ...hit, planId: plan.id } }))),
   );
   const hitsByKey = groupBy(found, ({ key }) => key);
   return oldPins.flatMap((pin) => {
     const door = state.doors.get(pinOwners(pin.id).doorId);
-    if (!door) return [];
+    const earlier = settled?.pins.get(pin.id);
+    if (!door || dequal([pin.placed, pin.dismissedSize], [earlier?.placed, earlier?.dismissedSize])) return [];
     const hits = hitsByKey.get(normaliseNumber(door.number))?.map(({ place }) => place) ?? [];
     const carried = carriedPin(pairs, pin, hits);
     const planId = (carried ?? hits[0])?.planId;
     if (!planId || (!carried && !pin.dismissedSize)) return [];
-    // What the user has already said on the new version stands.
-    const { placed = carried?.placed, dismissedSize = pin.dismissedSize } =
-      state.pins.get(pinId(planId, door.id)) ?? {};
-    return put('pin', pinId(planId, door.id), { placed, dismissedSize });
+    const { placed, dismissedSize = pin.dismissedSize } = state.pins.get(pinId(planId, door.id)) ?? {};
+    // What the user has already said on the new version stands, but not what was only carried there.
+    const givesWay =
+      placed === undefined || (placed?.carried ?? dequal(placed, earlier && carriedPin(pairs, earlier, hits)?.placed));
+    return put('pin', pinId(planId, door.id), { placed: carried && givesWay ? carried.placed : placed, dismissedSize });
   });
 }
 
-function markForRecheck(state: OrderState, { changes, arriving }: Succession): Edit[] {
+function markForRecheck(state: OrderState, { changes, arriving, settled }: Succession): Edit[] {
+  const wasMeasured = (door: Door) =>
+    ALL_POINTS.some((point) => door[point] && door[point].takenAt !== settled?.doors.get(door.id)?.[point]?.takenAt);
   return changes.flatMap(({ kind, number, after }) => {
     const door = doorByNumber(state, number);
     const isNews = (kind === 'moved' || kind === 'resized') && arriving.some(({ plan }) => plan.id === after?.planId);
-    return isNews && door && hasMeasurement(door) ? put('door', door.id, { recheck: kind }) : [];
+    return isNews && door && wasMeasured(door) ? put('door', door.id, { recheck: kind }) : [];
   });
 }
 
-function markRoutes(state: OrderState, oldPins: Pin[]): Edit[] {
+function markRoutes(state: OrderState, { settled }: Succession, oldPins: Pin[]): Edit[] {
   const doorIds = new Set(oldPins.map(({ id }) => pinOwners(id).doorId));
   return [...state.floors.values()]
     .filter(({ route }) => route?.some((doorId) => doorIds.has(doorId)))
+    .filter(({ id, route }) => !dequal(route, settled?.floors.get(id)?.route))
     .map(({ id }) => put('floor', id, { routeCarried: true }));
 }
 
@@ -82,6 +92,6 @@ export function carryOver(state: OrderState, succession: Succession): Edit[] {
   return [
     ...carryPins(state, succession, oldPins),
     ...markForRecheck(state, succession),
-    ...markRoutes(state, oldPins),
+    ...markRoutes(state, succession, oldPins),
   ];
 }

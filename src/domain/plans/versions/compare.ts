@@ -1,6 +1,7 @@
 import { dequal } from 'dequal';
 import { naturalKey, normaliseNumber, sortByKey } from '../../doors/number';
 import { groupBy } from '../../group-by';
+import { memoize } from '../../memoize';
 import type { Place } from '../place-pin';
 import { isOn, isSamePlace, pairSheets, scannedSheets, type Reading, type SheetPair } from './pair-sheets';
 
@@ -38,6 +39,16 @@ function tagsOf(version: Reading[]) {
   );
 }
 
+const numbersOn = memoize((reading: Reading) => new Set(tagsOf([reading]).keys()));
+
+/** Neighbouring sheets share a few doors, a sheet and its revision most. Without door numbers, the pairing decides. */
+export function replaces(now: Reading, old: Reading, pairs: SheetPair[]): boolean {
+  const fewest = Math.min(numbersOn(now).size, numbersOn(old).size);
+  if (fewest === 0)
+    return pairs.some(({ before, after }) => before.planId === old.plan.id && after.planId === now.plan.id);
+  return 2 * [...numbersOn(now)].filter((number) => numbersOn(old).has(number)).length >= fewest;
+}
+
 function changesOf(pairs: SheetPair[], olds: Place[], news: Place[]): Omit<DoorChange, 'number'>[] {
   // A number that stands in several places has not moved while one of them is where it was.
   const [stayed] = olds.flatMap((old) => news.filter((now) => isSamePlace(pairs, old, now)).map((now) => [old, now]));
@@ -62,10 +73,12 @@ export function compareReadings(oldVersion: Reading[], newVersion: Reading[], nu
   const pairs = pairSheets(oldVersion, newVersion);
   const [olds, news] = [tagsOf(oldVersion), tagsOf(newVersion)];
   // A scan can carry a line of real text, such as a stamp. What gives it away is that no door at all is left.
-  const isScan = (version: Reading[], tags: typeof olds) =>
-    tags.size === 0 &&
-    (olds.size + news.size > 1 || !version.some(({ surveys }) => surveys.some(({ hasText }) => hasText)));
-  if (isScan(oldVersion, olds) || isScan(newVersion, news)) return { readable: false, pairs, changes: [] };
+  function isScan(version: Reading[], other: Reading[]): boolean {
+    const own = version.filter(({ plan }) => !other.some((reading) => reading.plan.id === plan.id));
+    const hasText = own.some(({ surveys }) => surveys.some((survey) => survey.hasText));
+    return own.length > 0 && tagsOf(own).size === 0 && (olds.size + news.size > 1 || !hasText);
+  }
+  if (isScan(oldVersion, newVersion) || isScan(newVersion, oldVersion)) return { readable: false, pairs, changes: [] };
 
   const listed = new Map(numbers.map((number) => [normaliseNumber(number), number]));
   const changes = [...new Map([...olds, ...news])].flatMap(([key, [tag]]) => {

@@ -4,13 +4,15 @@ import { memoize } from '../../memoize';
 import { put, remove, type Edit } from '../../merge/edit';
 import type { OrderState } from '../../order/state';
 import { pinOwners } from '../pin';
-import { floorId, type Plan } from '../plan';
+import { floorId, type Floor, type Plan } from '../plan';
 
 export interface Version {
   label: string;
   isCurrent: boolean;
   /** Its PDFs, by title. */
   plans: Plan[];
+  /** Earlier versions' PDFs that none of its own replaces, and that stay in use with it. */
+  kept: Plan[];
 }
 
 export interface FloorVersions {
@@ -20,30 +22,39 @@ export interface FloorVersions {
   versions: Version[];
 }
 
+/** A PDF that has not taken over yet has no say. */
+export function isKeptBy(sheets: Pick<Plan, 'keptPlans'>[], planId: string): boolean {
+  const says = sheets.map(({ keptPlans }) => keptPlans?.includes(planId));
+  return says.includes(true) && !says.includes(false);
+}
+
+function versionsAmong(oldestFirst: Plan[], floor: Floor | undefined): Version[] {
+  // A merge can bring a deleted plan back, or take the current version's last sheet away.
+  const current = oldestFirst.find(({ versionLabel }) => versionLabel === floor?.currentVersion) ?? oldestFirst.at(-1);
+  return Array.from(
+    groupBy(oldestFirst, (plan) => plan.versionLabel),
+    ([label, sheets]) => ({
+      label,
+      isCurrent: label === current?.versionLabel,
+      plans: sortByKey(sheets, (plan) => naturalKey(plan.title)),
+      kept: oldestFirst.filter((plan) => plan.versionLabel !== label && isKeptBy(sheets, plan.id)),
+    }),
+  );
+}
+
 const floorsOf = memoize((plans: OrderState['plans'], floors: OrderState['floors']): FloorVersions[] => {
   const oldestFirst = sortByKey(plans.values(), (plan) => naturalKey(plan.versionLabel)).sort(
     (a, b) => a.importedAt - b.importedAt,
   );
   const grouped = Array.from(
     groupBy(oldestFirst, (plan) => floorId(plan.floorLabel)),
-    ([id, ofFloor]) => ({
-      id,
-      label: ofFloor[0].floorLabel,
-      versions: Array.from(
-        groupBy(ofFloor, (plan) => plan.versionLabel),
-        ([label, sheets]) => ({
-          label,
-          isCurrent: floors.get(id)?.currentVersion === label,
-          plans: sortByKey(sheets, (plan) => naturalKey(plan.title)),
-        }),
-      ),
-    }),
+    ([id, ofFloor]) => ({ id, label: ofFloor[0].floorLabel, versions: versionsAmong(ofFloor, floors.get(id)) }),
   );
   return sortByKey(grouped, (floor) => naturalKey(floor.label));
 });
 
 /** The floors that have plans, in natural order. */
-export function floorsWithVersions(state: OrderState): FloorVersions[] {
+export function floorsWithVersions(state: Pick<OrderState, 'plans' | 'floors'>): FloorVersions[] {
   return floorsOf(state.plans, state.floors);
 }
 
@@ -56,7 +67,15 @@ export function versionNamed(versions: Version[], typed: string): Version | unde
 }
 
 export function plansOfVersion(state: OrderState, floor: string, versionLabel: string | undefined): Plan[] {
-  return versionsOf(state, floor).find(({ label }) => label === versionLabel)?.plans ?? [];
+  const version = versionsOf(state, floor).find(({ label }) => label === versionLabel);
+  return version ? [...version.plans, ...version.kept] : [];
+}
+
+/** Takes a PDF that was kept from an earlier version out of the version that has these sheets. */
+export function leaveOut(sheets: Plan[], planId: string): Edit[] {
+  return sheets.map(({ id, keptPlans }) =>
+    put('plan', id, { keptPlans: keptPlans?.filter((kept) => kept !== planId) }),
+  );
 }
 
 /** Adds a plan whose text is still to be read. A floor's first version is current at once, a later one only after that. */
@@ -68,7 +87,7 @@ export function addPlan(state: OrderState, { id, ...plan }: Plan, makeCurrent: b
   const becomesCurrent = makeCurrent || joined?.isCurrent ? true : undefined;
   return [
     put('plan', id, { ...plan, versionLabel, becomesCurrent }),
-    ...(versions.some(({ isCurrent }) => isCurrent) ? [] : [put('floor', floor, { currentVersion: versionLabel })]),
+    put('floor', floor, { currentVersion: versions.find(({ isCurrent }) => isCurrent)?.label ?? versionLabel }),
   ];
 }
 

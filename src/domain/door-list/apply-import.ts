@@ -2,15 +2,23 @@ import { dequal } from 'dequal';
 import { NOMINAL_FIELDS, nominalOf, type Door, type DoorFields, type NominalField } from '../doors/door';
 import { listedDoorId } from '../doors/number';
 import { AppError } from '../errors';
+import { groupBy } from '../group-by';
 import { heightsWithBuildUp } from '../measuring/reference';
+import type { Conflict } from '../merge/change';
 import { put, type Edit } from '../merge/edit';
 import type { OrderState } from '../order/state';
 import type { SizeBasis } from '../sizes/basis';
+import { onBasisOf } from './change-basis';
 import { missingFrom, rearranged, sourcesOf } from './columns';
 import { newestFirst, type Layout, type ListColumn } from './list';
 import { planImport, type ImportMode, type Update } from './plan-import';
 import type { ListedDoor } from './rows';
 import { rowOf } from './table';
+
+interface NewList {
+  layout: Layout;
+  doors: ListedDoor[];
+}
 
 export interface ImportDecisions {
   mode: ImportMode;
@@ -56,12 +64,7 @@ function siteWorkAfter({ door, nominal, changed, disputed }: Update, { overwritt
   return { ...fields, ...heights };
 }
 
-export function importEdits(
-  state: OrderState,
-  list: { layout: Layout; doors: ListedDoor[] },
-  decisions: ImportDecisions,
-  newListId: string,
-): Edit[] {
+function listEdits(state: OrderState, list: NewList, decisions: ImportDecisions, newListId: string): Edit[] {
   const { mode, sizeBasis } = decisions;
   const { added, updates, removed } = planImport(state, list.doors, mode);
   const sameBasis = dequal(sizeBasis, state.order.sizeBasis);
@@ -112,4 +115,42 @@ export function importEdits(
     // They are marked and not deleted, since another tablet may be measuring them right now.
     ...removed.map((door) => put('door', door.id, { dropped: true })),
   ];
+}
+
+/**
+ * Where a listed value changes, what the site says of it is written anew, even if that is nothing.
+ * An edit that another tablet makes meanwhile then meets it as a conflict, and does not hide the new value.
+ */
+function restate(before: Door, after: Door, conflicts: readonly Conflict[] = []): Edit[] {
+  const fields = NOMINAL_FIELDS.filter((field) => after.original.nominal[field] !== before.original.nominal[field])
+    .map((field) => `edited.${field}` as const)
+    .filter((field) => !conflicts.some((conflict) => conflict.field === field));
+  return fields.map((field) => ({ ...put('door', after.id, { [field]: after[field] }), settles: true }));
+}
+
+export function importEdits(state: OrderState, list: NewList, decisions: ImportDecisions, newListId: string): Edit[] {
+  const rebased = onBasisOf(state, list, decisions.sizeBasis);
+  const edits = listEdits(rebased, list, decisions, newListId);
+  const isUpdate = ({ kind, entityId }: Edit) => kind === 'door' && state.doors.has(entityId);
+  const updates = new Map(edits.filter(isUpdate).map(({ entityId, values }) => [entityId, values]));
+  const conflicts = groupBy(state.conflicts, ({ entityId }) => entityId);
+  return [
+    ...edits.filter((edit) => !isUpdate(edit)),
+    ...[...state.doors.values()].flatMap((door) => {
+      if (rebased === state && !updates.has(door.id)) return [];
+      const { id, ...fields } = { ...door, ...rebased.doors.get(door.id), ...updates.get(door.id) };
+      return [...restate(door, { id, ...fields }, conflicts.get(id)), put('door', id, fields)];
+    }),
+  ];
+}
+
+/** After a merge: converts the doors that the side `behind` added while the side `ahead` went over to another basis. */
+export function followBasis(state: OrderState, behind: OrderState, ahead: OrderState): Edit[] {
+  const doors = Array.from(ahead.doors.values(), ({ number, original }) => ({ number, nominal: original.nominal }));
+  const rebased = onBasisOf(behind, { layout: newestFirst(ahead.lists)[0]?.layout, doors }, state.order.sizeBasis);
+  if (rebased === behind) return [];
+  return [...rebased.doors.values()].flatMap((door) => {
+    const before = !ahead.doors.has(door.id) && state.doors.get(door.id);
+    return before ? [...restate(before, door), put('door', door.id, { original: door.original })] : [];
+  });
 }

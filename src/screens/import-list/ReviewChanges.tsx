@@ -1,6 +1,7 @@
 import { dequal } from 'dequal';
 import { useMemo, useState } from 'react';
 import type { ImportDecisions } from '../../domain/door-list/apply-import';
+import { onBasisOf } from '../../domain/door-list/change-basis';
 import { IMPORT_MODES, planImport, summarise, type ImportMode } from '../../domain/door-list/plan-import';
 import type { OrderState } from '../../domain/order/state';
 import type { SizeBasis } from '../../domain/sizes/basis';
@@ -34,8 +35,8 @@ export function ReviewChanges({ state, preview, sizeBasis, onBack, onApply }: Pr
   const [mode, setMode] = useState<ImportMode>('merge');
   const [overwritten, setOverwritten] = useState<ReadonlySet<string>>(new Set());
   const { tally, ...summary } = useMemo(
-    () => summarise(state, planImport(state, preview.doors, mode)),
-    [state, preview, mode],
+    () => summarise(state, planImport(onBasisOf(state, preview, sizeBasis), preview.doors, mode)),
+    [state, preview, sizeBasis, mode],
   );
 
   const groups = changeGroups(summary, overwritten, setOverwritten, wording);

@@ -5,17 +5,20 @@ import { unknownChanges } from '../data/changes';
 import { discardFiles } from '../data/order-files';
 import { receiveChanges } from '../data/write-order';
 import { AppError } from '../domain/errors';
-import type { Change } from '../domain/merge/change';
+import { groupBy } from '../domain/group-by';
+import { entityKey, type Change } from '../domain/merge/change';
 import { newsBetween, type News } from '../domain/merge/news';
-import { checkChange, readPart, readPayload, type Payload } from '../domain/merge/payload';
+import { checkChange, readPart, readPayload, unlessDamaged, type Payload } from '../domain/merge/payload';
+import { project, type Projection } from '../domain/merge/project';
 import { fileNameSchema, sha256Of } from '../domain/order/files';
-import { filesOf } from '../domain/order/state';
+import { filesOf, withProjections } from '../domain/order/state';
 import { partOf, stopIfCancelled, type Task } from '../domain/task';
 import { matchPlans, type PlanServices } from '../plans/match-plans';
 import type { Bytes } from '../ports';
 import { rememberCode } from './known-codes';
 import type { Watch } from './network';
 import type { Contents } from './parcel';
+import { reconcile } from './reconcile';
 import { chosenServer, type ServerServices } from './server';
 import { transferAll } from './transfers';
 
@@ -37,16 +40,24 @@ export async function verified({ sha256 }: Pick<PlanServices, 'sha256'>, name: s
   return bytes;
 }
 
-async function newChangesIn({ store }: PlanServices, { orderId, parts }: Payload, task: Task): Promise<Change[][]> {
+/** The changes that are new to this tablet, and the order as its sender has it, less photos and notes. */
+async function readParts({ store }: PlanServices, { orderId, parts }: Payload, task: Task) {
   const checked: Change[][] = [];
+  const projections: Projection[] = [];
+  let revision = 0;
   for (const part of parts) {
     stopIfCancelled(task);
-    const changes = await unknownChanges(store, orderId, readPart(part));
-    for (const change of changes) checkChange(change, orderId);
+    const offered = readPart(part);
+    const changes = await unknownChanges(store, orderId, offered);
+    // The sender's plans name files that may be read, so the known ones are checked as well.
+    for (const change of [...changes, ...offered.filter(({ kind }) => kind === 'plan')]) checkChange(change, orderId);
     checked.push(changes);
+    revision += offered.length;
+    for (const history of groupBy(offered, entityKey).values())
+      if (history[0].kind !== 'attachment') projections.push(unlessDamaged(() => project(history[0], history)));
     task.report({ fraction: checked.length / parts.length });
   }
-  return checked;
+  return { parts: checked, sent: unlessDamaged(() => withProjections(null, projections, revision)) };
 }
 
 /** Gives the names of the files that this tablet lacked. */
@@ -71,7 +82,7 @@ async function fetchFiles(
 export async function receive(services: PlanServices, source: Source, task: Task): Promise<Receipt> {
   const payload = readPayload(source.payload);
   const { orderId } = payload;
-  const parts = await newChangesIn(services, payload, partOf(task, 0, 0.05));
+  const { parts, sent } = await readParts(services, payload, partOf(task, 0, 0.05));
   const fetched = await fetchFiles(services, orderId, source, partOf(task, 0.05, 0.75));
   const present = new Set(await services.files.list(orderId));
   const { before, after, added } = await receiveChanges(services.store, orderId, parts, partOf(task, 0.75, 0.9)).catch(
@@ -80,6 +91,8 @@ export async function receive(services: PlanServices, source: Source, task: Task
       throw cause instanceof ZodError ? new AppError('orderDamaged', { cause }) : cause;
     },
   );
+
+  if (before && sent && added.length > 0) await reconcile(services, before, sent);
 
   // The order has arrived. The sweep and the next matching make up for whatever fails from here on.
   const usedBefore = before ? filesOf(before) : new Set<string>();

@@ -1,4 +1,5 @@
 import { expect, test } from 'vitest';
+import { passAsFile } from '../../test/support/handover';
 import { listOrder } from '../../test/support/lists';
 import { measured, newTablet, NOMINAL } from '../../test/support/tablet';
 import { editOrder } from '../data/write-order';
@@ -8,6 +9,9 @@ import { changedFields, nominalOf } from '../domain/doors/door';
 import { addDoor, editNominal } from '../domain/doors/edit-nominal';
 import { put } from '../domain/merge/edit';
 import { activeDoors, doorByNumber, droppedDoors } from '../domain/order/doors';
+import { unwatched } from '../domain/task';
+import { exportDoorList } from '../exports/door-list/export-door-list';
+import { wordingFor } from '../i18n/wording';
 
 const list = (...rows) => ['Tür;Typ;Breite;Höhe;Bodenaufbau', ...rows].join('\n');
 const FIRST = list('T1;Holz;885;2010;80', 'T2;Holz;885;2010;80', 'T3;Stahl;1010;2135;80');
@@ -20,7 +24,7 @@ async function imported() {
   const edit = (decide) => editOrder(tablet.store, order.orderId, decide);
   const review = async (content, mode) =>
     summarise(await order.state(), planImport(await order.state(), (await order.preview(content)).doors, mode));
-  return { ...order, edit, review };
+  return { ...order, tablet, edit, review };
 }
 
 test('the same list again changes nothing', async () => {
@@ -129,4 +133,79 @@ test('columns, units and the encoding are remembered, but a unit is not forced o
   });
   expect((await preview('Merk;Hoogte;Breedte\nD3;2315;930')).problem).toMatchObject({ kind: 'unit' });
   expect((await preview('Merk;Breedte;Hoogte\nD4;30;80')).problem).toEqual({ kind: 'noNumberColumn' });
+});
+
+const sizes = (state) =>
+  activeDoors(state)
+    .map(nominalOf)
+    .map(({ widthMm, heightMm }) => `${widthMm}x${heightMm}`);
+
+test.each([
+  ['its header', 'Tür;Türblatt Breite;Türblatt Höhe\nT1;735;1985'],
+  ['its figures', 'Tür;Breite;Höhe\nT1;860;1985'],
+])('sizes that stay are converted where a list is on another basis by %s', async (_, leaves) => {
+  const { take, edit } = await imported();
+  await edit((state) => [
+    ...editNominal(doorByNumber(state, 'T1'), { widthMm: 1010 }),
+    ...addDoor('found', 'X1', NOMINAL),
+  ]);
+  const sizeBasis = { kind: 'rebatedLeaf' };
+  const state = await take(leaves, { sizeBasis });
+  expect(sizes(state)).toEqual(['985x1985', '860x1990', '985x2115', '875x2080']);
+  expect(activeDoors(state).map(changedFields)).toEqual([['widthMm'], [], [], []]);
+  expect(await take(leaves, { sizeBasis })).toBe(state);
+});
+
+test('the same figures on another basis correct the basis and convert nothing', async () => {
+  const state = await (await imported()).take('Tür;Baurichtmaß\nT1;885/2010');
+  expect([state.order.sizeBasis.kind, ...sizes(state)]).toEqual(['modular', '885x2010', '885x2010', '1010x2135']);
+});
+
+test('a value that a list and another tablet change differently is a conflict, which no import settles', async () => {
+  const { tablet, orderId, take, state } = await imported();
+  const site = await newTablet();
+  await passAsFile(tablet, site, orderId);
+  const onSite = [{ widthMm: 900 }, { buildUpMm: 100 }, { widthMm: 1135, room: 'Attic' }];
+  await editOrder(site.store, orderId, (now) =>
+    activeDoors(now).flatMap((door, index) => editNominal(door, onSite[index])),
+  );
+  await take(list('T1;Holz;1010;2010;80', 'T2;Holz;885;2010;150', 'T3;Stahl;1135;2260;80'));
+  await passAsFile(site, tablet, orderId);
+  const open = ({ conflicts }) =>
+    conflicts
+      .map(({ entityId, field, options }) => [entityId, field, ...options.map(({ value }) => value).sort()])
+      .sort();
+  const expected = [
+    ['list:t1', 'edited.widthMm', 900, undefined],
+    ['list:t2', 'edited.buildUpMm', 100, undefined],
+  ];
+  expect(open(await state())).toEqual(expected);
+  expect(open(await take(list('T1;Holz;1260;2010;80')))).toEqual(expected);
+});
+
+test('a gate that was found on site is exported among centimetres so that it can be imported again', async () => {
+  const tablet = await newTablet();
+  const { orderId, take, preview } = await listOrder(tablet);
+  for (const content of ['Tür;B [cm];H [cm]\nT1;88,5;201', 'Tür;Größe [cm]\nT1;88,5/201']) {
+    await take(content, { mode: 'replace' });
+    const state = await editOrder(tablet.store, orderId, () => addDoor('gate', 'X1', { ...NOMINAL, widthMm: 5000 }));
+    const { doors } = await preview(await exportDoorList(tablet, state, 'csv', wordingFor('en', 'mm'), unwatched));
+    expect(doors.map(({ nominal }) => nominal.widthMm)).toEqual([885, 5000]);
+  }
+});
+
+test('a door that another tablet adds on the old basis is converted once', async () => {
+  const { tablet, orderId, take, state } = await imported();
+  const site = await newTablet();
+  await passAsFile(tablet, site, orderId);
+  await take('Tür;Türblattmaß\nT1;860/1985', { sizeBasis: { kind: 'rebatedLeaf' } });
+  for (const number of ['X1', 'X2']) {
+    await editOrder(site.store, orderId, () => addDoor(number, number, NOMINAL));
+    await passAsFile(site, tablet, orderId);
+  }
+  await editOrder(site.store, orderId, () => addDoor('X3', 'X3', NOMINAL));
+  await passAsFile(tablet, site, orderId);
+  await passAsFile(site, tablet, orderId);
+  expect(sizes(await state()).slice(3)).toEqual(['875x2080', '875x2080', '875x2080']);
+  expect((await state()).conflicts).toEqual([]);
 });

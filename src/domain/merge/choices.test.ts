@@ -43,6 +43,15 @@ test('only a choice ends a conflict: an edit replaces just the value that was sh
   expect([settled.conflicts, settled.doors.get(T1)['width.1']]).toEqual([[], measured(905)]);
 });
 
+test('a conflict is listed once where the merge also works the height out again', async () => {
+  const edit = await merged(
+    onT1({ 'width.1': measured(905), 'edited.buildUpMm': 120 }),
+    onT1({ 'width.1': measured(880), 'height.1': fromRawFloor(2180, 80) }),
+  );
+  const state = await edit();
+  expect([valuesMm(state), state.doors.get(T1)['height.1'].valueMm]).toEqual([[[880, 905]], 2060]);
+});
+
 test("two lists that differ only in a maker's own column are a conflict", async () => {
   const listed = (rating) => onT1({ original: { nominal: NOMINAL, row: { listId: 'list', cells: ['T-1', rating] } } });
   expect((await (await merged(listed('T30'), listed('T90')))()).conflicts).toMatchObject([{ field: 'original' }]);

@@ -27,10 +27,9 @@ const none = new Map<string, never>();
 const EMPTY = { lists: none, doors: none, plans: none, floors: none, pins: none, attachments: none, conflicts: [] };
 
 function conflictsAfter(conflicts: readonly Conflict[], projections: Projection[]): readonly Conflict[] {
-  const added = projections.flatMap((projection) => projection.conflicts);
-  if (conflicts.length + added.length === 0) return conflicts;
-  const projected = new Set(projections.map(entityKey));
-  return [...conflicts.filter((conflict) => !projected.has(entityKey(conflict))), ...added];
+  if (conflicts.length === 0 && projections.every((projection) => projection.conflicts.length === 0)) return conflicts;
+  const latest = new Map(projections.map((projection) => [entityKey(projection), projection.conflicts]));
+  return [...conflicts.filter((conflict) => !latest.has(entityKey(conflict))), ...[...latest.values()].flat()];
 }
 
 /** The state with these entities put in or taken out, or null if they do not make an order. */

@@ -33,6 +33,14 @@ export async function readHistories(
   );
 }
 
+/** What recording these new changes would make of their entities. */
+export async function previewChanges(tx: Connection, orderId: string, added: Change[]): Promise<Projection[]> {
+  const histories = await readHistories(tx, orderId, added);
+  return Array.from(groupBy(added, entityKey), ([key, group]) =>
+    project(group[0], [...(histories.get(key) ?? []), ...group]),
+  );
+}
+
 async function insertChanges(tx: Connection, orderId: string, added: Change[]): Promise<void> {
   await tx.run(sql`
     insert into ${changes} (order_id, id, kind, entity_id, json)

@@ -1,6 +1,6 @@
 import { eq } from 'drizzle-orm';
 import { AppError } from '../domain/errors';
-import { editsAfterMerge } from '../domain/merge/after-merge';
+import type { AfterMerge } from '../domain/merge/after-merge';
 import type { Change } from '../domain/merge/change';
 import { changesFor, put, type Edit } from '../domain/merge/edit';
 import type { Order } from '../domain/order/order';
@@ -23,20 +23,19 @@ export interface Written {
 function writeOrder(
   store: Store,
   orderId: string,
-  origin: 'here' | 'elsewhere',
-  write: (tx: Connection, before: OrderState | null) => Promise<Recorded>,
+  write: (tx: Connection, before: OrderState | null) => Promise<Recorded & { onlyReceived?: boolean }>,
 ): Promise<Written> {
   return store.db.write(
     async (tx) => {
       const before = await stateInQueue(store, tx, orderId);
       if (!before) await tx.insert(orders).values({ id: orderId, updatedAt: store.now() });
-      const { added, projections } = await write(tx, before);
+      const { added, projections, onlyReceived } = await write(tx, before);
       if (before && added.length === 0) return { before, after: before, added };
 
       const revision = (before?.revision ?? 0) + added.length;
       const after = withProjections(before, projections, revision);
       if (after?.order.id !== orderId) throw new AppError('orderDamaged');
-      const editedRevision = origin === 'here' ? revision : undefined;
+      const editedRevision = onlyReceived ? undefined : revision;
       await tx.update(orders).set({ revision, editedRevision, updatedAt: store.now() }).where(eq(orders.id, orderId));
       return { before, after, added };
     },
@@ -61,7 +60,7 @@ export async function createOrder(
 ): Promise<OrderState> {
   const orderId = store.newId();
   const edit = put('order', orderId, { ...fields, createdAt: store.now(), sizeBasis: { kind: 'asListed' } });
-  return (await writeOrder(store, orderId, 'here', (tx) => recordEdits(store, tx, orderId, [edit]))).after;
+  return (await writeOrder(store, orderId, (tx) => recordEdits(store, tx, orderId, [edit]))).after;
 }
 
 /** Saves all of the edits or none. `decide` sees the state as it is when its turn comes. */
@@ -71,25 +70,43 @@ export async function editOrder(
   decide: (state: OrderState) => Edit[],
   task?: Task,
 ): Promise<OrderState> {
-  const { after } = await writeOrder(store, orderId, 'here', (tx, before) => {
+  const { after } = await writeOrder(store, orderId, (tx, before) => {
     if (!before) throw new AppError('orderMissing');
     return recordEdits(store, tx, orderId, decide(before), task);
   });
   return after;
 }
 
-/** Merges another tablet's changes in one transaction: a union by id. No entity may span two parts. */
-export function receiveChanges(store: Store, orderId: string, parts: Change[][], task = unwatched): Promise<Written> {
-  return writeOrder(store, orderId, 'elsewhere', async (tx, before) => {
+/**
+ * Merges another tablet's changes in one transaction: a union by id. No entity may span two parts.
+ * Each of the `steps` then edits what the one before has left, in the same transaction.
+ */
+export function receiveChanges(
+  store: Store,
+  orderId: string,
+  parts: Change[][],
+  steps: AfterMerge[] = [],
+  task = unwatched,
+): Promise<Written> {
+  return writeOrder(store, orderId, async (tx, before) => {
     const recorded: Recorded[] = [];
     for (const [index, part] of parts.entries()) {
       stopIfCancelled(task);
-      const received = await record(tx, orderId, part, (change, history) =>
-        history.some(({ id }) => id === change.id) ? [] : [change],
+      recorded.push(
+        await record(tx, orderId, part, (change, history) =>
+          history.some(({ id }) => id === change.id) ? [] : [change],
+        ),
       );
-      recorded.push(received, await recordEdits(store, tx, orderId, editsAfterMerge(before, received.projections)));
       task.report({ fraction: (index + 1) / parts.length });
     }
-    return allOf(recorded);
+    const received = allOf(recorded);
+    const edited: Recorded[] = [];
+    let state = before;
+    for (const step of steps) {
+      const { added, projections } = edited.at(-1) ?? received;
+      state = withProjections(state, projections, (state?.revision ?? 0) + added.length);
+      if (state && before) edited.push(await recordEdits(store, tx, orderId, step(state, before)));
+    }
+    return { ...allOf([received, ...edited]), onlyReceived: edited.every(({ added }) => added.length === 0) };
   });
 }

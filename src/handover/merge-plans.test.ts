@@ -1,8 +1,8 @@
 import { expect, test } from 'vitest';
-import { measure, passAsFile } from '../../test/support/handover';
+import { afterRestart, measure, onlineTablet, passAsFile } from '../../test/support/handover';
 import { planOrder } from '../../test/support/plan-order';
 import { atDoors } from '../../test/support/plan-pdf';
-import { measured, newTablet } from '../../test/support/tablet';
+import { measured } from '../../test/support/tablet';
 import { readOrder } from '../data/order-state';
 import { editOrder } from '../data/write-order';
 import { listedDoorId } from '../domain/doors/number';
@@ -16,7 +16,7 @@ const WIDTH = { 'width.1': measured(900) };
 
 async function handedOver() {
   const order = await planOrder([...NUMBERS, 'Hatch']);
-  const [office, site] = [order.tablet, await newTablet()];
+  const [office, site] = [order.tablet, await onlineTablet(null)];
   const planId = await order.import([atDoors(NUMBERS)]);
   const pass = (from, to) => passAsFile(from, to, order.id);
   await pass(office, site);
@@ -49,6 +49,35 @@ test.each(['office', 'site'])('work on a replaced plan is carried over once when
   await pass(site, office);
   expect([await marked(office), await marked(site), (await order.state()).conflicts]).toEqual([[], [], []]);
   expect((await order.pins()).Hatch).toMatchObject({ x: 650, y: 400, asks: 'carried' });
+});
+
+test.each([
+  ['the new plan’s text', 'insert into "plan_text"'],
+  ['the mark', '"recheck"'],
+])('a merge that cannot save %s saves nothing, and the next try marks the moved door', async (_, failing) => {
+  const { order, office, site, pass, marked } = await handedOver();
+  await order.import([REVISED], { versionLabel: 'B' });
+  for (const number of ['D201', 'D205']) await measure(site, order.id, number, WIDTH);
+  const before = await afterRestart(site, order.id);
+  site.before = (kind, _, args) =>
+    kind === 'sql' && String(args).includes(failing) && Promise.reject(new Error('Full'));
+  await expect(pass(office, site)).rejects.toThrow();
+  expect(await afterRestart(site, order.id)).toEqual(before);
+
+  site.before = () => undefined;
+  await pass(office, site);
+  expect(await marked(site)).toEqual(['D201']);
+});
+
+test('where both sides lack the new PDF, each door that was measured meanwhile is marked', async () => {
+  const { order, office, site, pass, marked } = await handedOver();
+  await measure(site, order.id, 'D206', WIDTH);
+  await pass(site, office);
+  const planId = await order.import([REVISED], { versionLabel: 'B' });
+  await office.files.remove(order.id, (await order.state()).plans.get(planId).file);
+  for (const number of ['D201', 'D205']) await measure(site, order.id, number, WIDTH);
+  expect(await pass(office, site)).toMatchObject({ outcome: 'merged', filesLacking: 1 });
+  expect(await marked(site)).toEqual(['D201', 'D205']);
 });
 
 test('a moved door is marked even if the office deleted the plan that it was measured on', async () => {

@@ -3,7 +3,6 @@ import { ZodError } from 'zod';
 import { LIMITS } from '../../contract/limits';
 import { unknownChanges } from '../data/changes';
 import { discardFiles } from '../data/order-files';
-import { receiveChanges } from '../data/write-order';
 import { AppError } from '../domain/errors';
 import { groupBy } from '../domain/group-by';
 import { entityKey, type Change } from '../domain/merge/change';
@@ -18,7 +17,7 @@ import type { Bytes } from '../ports';
 import { rememberCode } from './known-codes';
 import type { Watch } from './network';
 import type { Contents } from './parcel';
-import { reconcile } from './reconcile';
+import { mergeAndReconcile, type Offer } from './reconcile';
 import { chosenServer, type ServerServices } from './server';
 import { transferAll } from './transfers';
 
@@ -40,8 +39,7 @@ export async function verified({ sha256 }: Pick<PlanServices, 'sha256'>, name: s
   return bytes;
 }
 
-/** The changes that are new to this tablet, and the order as its sender has it, less photos and notes. */
-async function readParts({ store }: PlanServices, { orderId, parts }: Payload, task: Task) {
+async function readParts({ store }: PlanServices, { orderId, parts }: Payload, task: Task): Promise<Offer> {
   const checked: Change[][] = [];
   const projections: Projection[] = [];
   let revision = 0;
@@ -57,7 +55,9 @@ async function readParts({ store }: PlanServices, { orderId, parts }: Payload, t
       if (history[0].kind !== 'attachment') projections.push(unlessDamaged(() => project(history[0], history)));
     task.report({ fraction: checked.length / parts.length });
   }
-  return { parts: checked, sent: unlessDamaged(() => withProjections(null, projections, revision)) };
+  const theirs = unlessDamaged(() => withProjections(null, projections, revision));
+  if (!theirs) throw new AppError('orderDamaged');
+  return { orderId, parts: checked, theirs };
 }
 
 /** Gives the names of the files that this tablet lacked. */
@@ -82,17 +82,15 @@ async function fetchFiles(
 export async function receive(services: PlanServices, source: Source, task: Task): Promise<Receipt> {
   const payload = readPayload(source.payload);
   const { orderId } = payload;
-  const { parts, sent } = await readParts(services, payload, partOf(task, 0, 0.05));
+  const offer = await readParts(services, payload, partOf(task, 0, 0.05));
   const fetched = await fetchFiles(services, orderId, source, partOf(task, 0.05, 0.75));
   const present = new Set(await services.files.list(orderId));
-  const { before, after, added } = await receiveChanges(services.store, orderId, parts, partOf(task, 0.75, 0.9)).catch(
+  const { before, after, added } = await mergeAndReconcile(services, offer, partOf(task, 0.75, 0.9)).catch(
     (cause: unknown) => {
       // Each change was sound, but together they do not make a whole door or plan.
       throw cause instanceof ZodError ? new AppError('orderDamaged', { cause }) : cause;
     },
   );
-
-  if (before && sent && added.length > 0) await reconcile(services, before, sent);
 
   // The order has arrived. The sweep and the next matching make up for whatever fails from here on.
   const usedBefore = before ? filesOf(before) : new Set<string>();

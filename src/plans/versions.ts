@@ -1,12 +1,14 @@
 import { editAndDiscard } from '../data/order-files';
 import { readOrder } from '../data/order-state';
 import { editOrder } from '../data/write-order';
+import { errorCodeOf } from '../domain/errors';
+import type { AfterMerge } from '../domain/merge/after-merge';
 import { put, type Edit } from '../domain/merge/edit';
 import type { OrderState } from '../domain/order/state';
 import { pinMatches } from '../domain/plans/pin-matches';
 import { currentPlans } from '../domain/plans/placements';
 import { floorId as idOfFloor, type Plan } from '../domain/plans/plan';
-import { carryOver } from '../domain/plans/versions/carry-over';
+import { carryOver, markUncompared } from '../domain/plans/versions/carry-over';
 import { replaces } from '../domain/plans/versions/compare';
 import { floorsWithVersions, isKeptBy, plansOfVersion, removePlan, versionsOf } from '../domain/plans/versions/floors';
 import type { Reading } from '../domain/plans/versions/pair-sheets';
@@ -61,26 +63,34 @@ export async function prepareTakeOver(
   ];
 }
 
-/** After a merge: carries over what the side `behind` did on plans that the side `ahead` had replaced. */
-export function catchUp(services: PlanServices, behind: OrderState, ahead: OrderState): Promise<void> {
-  return inTurn(services.store, async () => {
-    const state = await readOrder(services.store, ahead.order.id);
-    if (state.revision === ahead.revision) return;
-    const lacks = (plans: Plan[], plan: Plan) => !plans.some(({ id }) => id === plan.id);
-    for (const floor of floorsWithVersions(state)) {
-      const inUse = (side: OrderState) => currentPlans(side).filter((plan) => idOfFloor(plan.floorLabel) === floor.id);
-      const [before, now] = [inUse(behind), inUse(state)];
-      const oldPlans = before.filter((plan) => lacks(now, plan));
-      if (oldPlans.length === 0) continue;
-      const oldVersion = await readPlans(services, state, before, unwatched);
-      const newVersion = await readPlans(services, state, now, unwatched);
+/** Prepares the edits that carry over what the side `behind` did on plans that the side `ahead` had replaced. */
+export async function prepareCatchUp(
+  services: PlanServices,
+  merged: OrderState,
+  behind: OrderState,
+  ahead: OrderState,
+  { signal }: Task,
+): Promise<AfterMerge[]> {
+  if (merged.revision === ahead.revision) return [];
+  const steps: AfterMerge[] = [];
+  const lacks = (plans: Plan[], plan: Plan) => !plans.some(({ id }) => id === plan.id);
+  const read = (plans: Plan[]) => readPlans(services, merged, plans, { ...unwatched, signal });
+  for (const floor of floorsWithVersions(merged)) {
+    const inUse = (side: OrderState) => currentPlans(side).filter((plan) => idOfFloor(plan.floorLabel) === floor.id);
+    const [before, now] = [inUse(behind), inUse(merged)];
+    const oldPlans = before.filter((plan) => lacks(now, plan));
+    if (oldPlans.length === 0) continue;
+    try {
+      const [oldVersion, newVersion] = [await read(before), await read(now)];
       const arriving = newVersion.filter(({ plan }) => lacks(before, plan));
-      const comparison = await services.background.compareReadings(oldVersion, newVersion, doorNumbersOf(state));
-      await editOrder(services.store, state.order.id, (latest) =>
-        carryOver(latest, { ...comparison, oldPlans, newVersion, arriving, settled: ahead }),
-      );
+      const comparison = await services.background.compareReadings(oldVersion, newVersion, doorNumbersOf(merged));
+      steps.push((state) => carryOver(state, { ...comparison, oldPlans, newVersion, arriving, settled: ahead }));
+    } catch (error) {
+      if (errorCodeOf(error) !== 'fileMissing') throw error;
+      steps.push((state) => markUncompared(state, oldPlans, behind, ahead));
     }
-  });
+  }
+  return steps;
 }
 
 export function makeVersionCurrent(

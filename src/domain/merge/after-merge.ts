@@ -2,7 +2,9 @@ import { nominalOf, type Door } from '../doors/door';
 import { heightsWithBuildUp } from '../measuring/reference';
 import type { OrderState } from '../order/state';
 import { put, type Edit } from './edit';
-import type { Projection } from './project';
+
+/** Mends what a union of changes leaves wrong. `ours` is the order as this tablet had it. */
+export type AfterMerge = (merged: OrderState, ours: OrderState) => Edit[];
 
 /** Recomputes heights that were taken from the raw floor with another build-up than the door now has. */
 export function followBuildUp(door: Door): Edit[] {
@@ -15,8 +17,6 @@ export function followBuildUp(door: Door): Edit[] {
  * Fields merge one by one, so the office's new build-up can meet a height that a tablet worked out
  * with the old one. That is no conflict, but the height would be wrong.
  */
-export function editsAfterMerge(before: OrderState | null, merged: Projection[]): Edit[] {
-  return merged.flatMap(({ kind, entityId, entity }) =>
-    kind === 'door' && entity && before?.doors.has(entityId) ? followBuildUp(entity as Door) : [],
-  );
+export function followBuildUps(merged: OrderState, ours: OrderState): Edit[] {
+  return [...merged.doors.values()].filter((door) => door !== (ours.doors.get(door.id) ?? door)).flatMap(followBuildUp);
 }

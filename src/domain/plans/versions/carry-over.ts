@@ -67,17 +67,21 @@ function carryPins(state: OrderState, { pairs, newVersion, settled }: Succession
   });
 }
 
+function wasMeasured(door: Door, settled?: OrderState): boolean {
+  return ALL_POINTS.some(
+    (point) => door[point] && door[point].takenAt !== settled?.doors.get(door.id)?.[point]?.takenAt,
+  );
+}
+
 function markForRecheck(state: OrderState, { changes, arriving, settled }: Succession): Edit[] {
-  const wasMeasured = (door: Door) =>
-    ALL_POINTS.some((point) => door[point] && door[point].takenAt !== settled?.doors.get(door.id)?.[point]?.takenAt);
   return changes.flatMap(({ kind, number, after }) => {
     const door = doorByNumber(state, number);
     const isNews = (kind === 'moved' || kind === 'resized') && arriving.some(({ plan }) => plan.id === after?.planId);
-    return isNews && door && wasMeasured(door) ? put('door', door.id, { recheck: kind }) : [];
+    return isNews && door && wasMeasured(door, settled) ? put('door', door.id, { recheck: kind }) : [];
   });
 }
 
-function markRoutes(state: OrderState, { settled }: Succession, oldPins: Pin[]): Edit[] {
+function markRoutes(state: OrderState, { settled }: Pick<Succession, 'settled'>, oldPins: Pin[]): Edit[] {
   const doorIds = new Set(oldPins.map(({ id }) => pinOwners(id).doorId));
   return [...state.floors.values()]
     .filter(({ route }) => route?.some((doorId) => doorIds.has(doorId)))
@@ -85,10 +89,24 @@ function markRoutes(state: OrderState, { settled }: Succession, oldPins: Pin[]):
     .map(({ id }) => put('floor', id, { routeCarried: true }));
 }
 
+function pinsOf({ pins }: OrderState, plans: Plan[]): Pin[] {
+  const planIds = new Set(plans.map(({ id }) => id));
+  return [...pins.values()].filter(({ id }) => planIds.has(pinOwners(id).planId));
+}
+
+/** Without a PDF to compare, any door that the side `behind` measured on the old plans may have moved. */
+export function markUncompared(state: OrderState, oldPlans: Plan[], behind: OrderState, settled: OrderState): Edit[] {
+  const oldPins = pinsOf(behind, oldPlans);
+  const doors = oldPins.flatMap(({ id }) => state.doors.get(pinOwners(id).doorId) ?? []);
+  return [
+    ...doors.filter((door) => wasMeasured(door, settled)).map(({ id }) => put('door', id, { recheck: 'moved' })),
+    ...markRoutes(state, { settled }, oldPins),
+  ];
+}
+
 /** Brings the user's pins and the route onto a new version, and marks measured doors that it moved or resized. */
 export function carryOver(state: OrderState, succession: Succession): Edit[] {
-  const oldPlanIds = new Set(succession.oldPlans.map(({ id }) => id));
-  const oldPins = [...state.pins.values()].filter(({ id }) => oldPlanIds.has(pinOwners(id).planId));
+  const oldPins = pinsOf(state, succession.oldPlans);
   return [
     ...carryPins(state, succession, oldPins),
     ...markForRecheck(state, succession),

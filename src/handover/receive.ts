@@ -42,7 +42,7 @@ export async function verified({ sha256 }: Pick<PlanServices, 'sha256'>, name: s
 async function readParts({ store }: PlanServices, { orderId, parts }: Payload, task: Task): Promise<Offer> {
   const checked: Change[][] = [];
   const projections: Projection[] = [];
-  let revision = 0;
+  const theirChangeIds = new Set<string>();
   for (const part of parts) {
     stopIfCancelled(task);
     const offered = readPart(part);
@@ -50,14 +50,14 @@ async function readParts({ store }: PlanServices, { orderId, parts }: Payload, t
     // The sender's plans name files that may be read, so the known ones are checked as well.
     for (const change of [...changes, ...offered.filter(({ kind }) => kind === 'plan')]) checkChange(change, orderId);
     checked.push(changes);
-    revision += offered.length;
+    for (const { id } of offered) theirChangeIds.add(id);
     for (const history of groupBy(offered, entityKey).values())
       if (history[0].kind !== 'attachment') projections.push(unlessDamaged(() => project(history[0], history)));
     task.report({ fraction: checked.length / parts.length });
   }
-  const theirs = unlessDamaged(() => withProjections(null, projections, revision));
+  const theirs = unlessDamaged(() => withProjections(null, projections, theirChangeIds.size));
   if (!theirs) throw new AppError('orderDamaged');
-  return { orderId, parts: checked, theirs };
+  return { orderId, parts: checked, theirs, theirChangeIds };
 }
 
 /** Gives the names of the files that this tablet lacked. */

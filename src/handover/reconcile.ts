@@ -19,6 +19,7 @@ export interface Offer {
   parts: Change[][];
   /** The order as its sender has it, less photos and notes. */
   theirs: OrderState;
+  theirChangeIds: ReadonlySet<string>;
 }
 
 /** Plans are too slow to read in a transaction, so they are read for a preview of the merge. */
@@ -35,9 +36,13 @@ async function planSteps(services: PlanServices, { orderId, parts, theirs }: Off
   ];
 }
 
-function listSteps({ theirs }: Offer): AfterMerge[] {
+function listSteps({ parts, theirs, theirChangeIds }: Offer): AfterMerge[] {
+  const newIds = new Set(parts.flat().map(({ id }) => id));
   return [
-    (merged, ours) => [...followBasis(merged, ours, theirs), ...followBasis(merged, theirs, ours)],
+    (merged, ours) => [
+      ...followBasis(merged, ours, theirs, (id) => !theirChangeIds.has(id)),
+      ...followBasis(merged, theirs, ours, (id) => newIds.has(id)),
+    ],
     settleAsListed,
     followBuildUps,
   ];

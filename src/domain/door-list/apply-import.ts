@@ -8,7 +8,7 @@ import type { Conflict } from '../merge/change';
 import { put, type Edit } from '../merge/edit';
 import type { OrderState } from '../order/state';
 import type { SizeBasis } from '../sizes/basis';
-import { onBasisOf } from './change-basis';
+import { conversion, convertChanges, onBasisOf } from './change-basis';
 import { missingFrom, rearranged, sourcesOf } from './columns';
 import { newestFirst, type Layout, type ListColumn } from './list';
 import { planImport, type ImportMode, type Update } from './plan-import';
@@ -144,13 +144,25 @@ export function importEdits(state: OrderState, list: NewList, decisions: ImportD
   ];
 }
 
-/** After a merge: converts the doors that the side `behind` added while the side `ahead` went over to another basis. */
-export function followBasis(state: OrderState, behind: OrderState, ahead: OrderState): Edit[] {
+/** After a merge: converts the sizes that the side `behind` wrote while the side `ahead` went over to another basis. */
+export function followBasis(
+  state: OrderState,
+  behind: OrderState,
+  ahead: OrderState,
+  isNewToAhead: (changeId: string) => boolean,
+): Edit[] {
   const doors = Array.from(ahead.doors.values(), ({ number, original }) => ({ number, nominal: original.nominal }));
   const rebased = onBasisOf(behind, { layout: newestFirst(ahead.lists)[0]?.layout, doors }, state.order.sizeBasis);
   if (rebased === behind) return [];
-  return [...rebased.doors.values()].flatMap((door) => {
-    const before = !ahead.doors.has(door.id) && state.doors.get(door.id);
-    return before ? [...restate(before, door), put('door', door.id, { original: door.original })] : [];
+  const convert = conversion(behind.order.sizeBasis, state.order.sizeBasis);
+  const conflicts = groupBy(state.conflicts, ({ entityId }) => entityId);
+  return [...state.doors.values()].flatMap((before) => {
+    const added = !ahead.doors.has(before.id) && rebased.doors.get(before.id);
+    return [
+      ...convertChanges(before.id, convert, isNewToAhead),
+      ...(added
+        ? [...restate(before, added, conflicts.get(added.id)), put('door', added.id, { original: added.original })]
+        : []),
+    ];
   });
 }

@@ -8,6 +8,7 @@ export interface Edit extends EntityRef {
   /** Null deletes the entity. */
   values: Record<string, unknown> | null;
   settles?: true;
+  rewrites?: (held: Change) => unknown;
 }
 
 /** Creates the entity or changes the given fields; `undefined` clears one. */
@@ -29,9 +30,24 @@ export function settle({ kind, entityId, field }: Conflict, value: unknown): Edi
   return { kind, entityId, values: { [field]: value }, settles: true };
 }
 
+/** Gives each of a field's current values another form. Rivals stay rivals, and keep their times. */
+export function rewrite<K extends Kind, Field extends keyof FieldsOf<K>>(
+  kind: K,
+  entityId: string,
+  field: Field,
+  valueFor: (value: FieldsOf<K>[Field], changeId: string) => FieldsOf<K>[Field],
+): Edit {
+  return {
+    kind,
+    entityId,
+    values: { [field]: undefined },
+    rewrites: ({ id, value }) => valueFor(value as FieldsOf<K>[Field], id),
+  };
+}
+
 /** The changes that carry out an edit. A field that already shows the value gets none. */
 export function changesFor(
-  { kind, entityId, values, settles }: Edit,
+  { kind, entityId, values, settles, rewrites }: Edit,
   history: Change[],
   stamp: () => Pick<Change, 'id' | 'at'>,
 ): Change[] {
@@ -48,6 +64,10 @@ export function changesFor(
   const cleared = deleted ? Object.fromEntries(current.map(({ field }) => [field, undefined])) : {};
   return Object.entries({ ...cleared, ...values }).flatMap(([field, value]) => {
     const held = current.filter((old) => old.field === field);
+    if (rewrites)
+      return held
+        .filter((old) => !dequal(rewrites(old), old.value))
+        .map((old) => ({ ...change(field, rewrites(old), [old]), at: old.at }));
     const [shown] = held;
     if (field === KEEP || settles || (deleted && shown)) return change(field, value, held);
     if (dequal(shown?.value, value)) return [];

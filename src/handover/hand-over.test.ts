@@ -1,19 +1,23 @@
-import { afterAll, beforeAll, beforeEach, describe, expect, test } from 'vitest';
+import { afterAll, beforeAll, beforeEach, describe, expect, onTestFinished, test, vi } from 'vitest';
 import { addPhoto, afterRestart, measure, onlineTablet, smallOrder } from '../../test/support/handover';
-import { startServer } from '../../test/support/server';
 import { measured } from '../../test/support/tablet';
 import { orderListQuery } from '../data/order-list';
 import { lastCodeQuery } from '../data/sent';
+import { batches } from '../domain/batches';
 import { errorCodeOf } from '../domain/errors';
 import { unwatched } from '../domain/task';
 import { handOver } from './hand-over';
 import { receiveByCode } from './receive';
 
-// The office and the site each reach an instance of their own.
+// The office and the site each reach an instance of their own. Both start while the app's modules load.
+const starting = vi.hoisted(async () => {
+  const { startServer } = await import('../../test/support/server');
+  const first = await startServer();
+  return [first, await first.addInstance()];
+});
 let server, second;
 beforeAll(async () => {
-  server = await startServer();
-  second = await server.addInstance();
+  [server, second] = await starting;
 });
 afterAll(() => server.stop());
 beforeEach(() => server.sql('delete from rate_limit').then(() => undefined));
@@ -35,6 +39,20 @@ const lastCode = async ({ store }, orderId) => (await store.queries.query(lastCo
 function failWhere(tablet, fails) {
   tablet.before = (...call) => fails(...call) && Promise.reject(new Error('Out of order'));
   return () => Object.assign(tablet, { before: () => undefined, requests: [] });
+}
+
+const RETRY_PAUSES_MS = [500, 1000, 2000];
+
+/** Skips the pauses between tries, and lists them. Fake timers would also run out the real requests' patience. */
+function skipPauses() {
+  const [skipped, realSetTimeout] = [[], setTimeout];
+  vi.stubGlobal('setTimeout', (run, delayMs, ...args) => {
+    const isPause = RETRY_PAUSES_MS.includes(delayMs);
+    if (isPause) skipped.push(delayMs);
+    return realSetTimeout(run, isPause ? 0 : delayMs, ...args);
+  });
+  onTestFinished(() => void vi.unstubAllGlobals());
+  return skipped;
 }
 
 test('an order arrives whole, and only new files travel from then on, in either direction', async () => {
@@ -65,7 +83,9 @@ test.each([
   const { office, orderId, send, fetchOrder, expectAlike } = await officeAndSite();
   const stuck = await addPhoto(office, orderId, 'T-2', 'crack');
   const mend = failWhere(office, (kind, _, [url]) => kind === 'request' && url.endsWith(stuck));
+  const pauses = skipPauses();
   expect(await send().catch(errorCodeOf)).toBe('noConnection');
+  expect(pauses).toEqual(RETRY_PAUSES_MS);
   expect(office.requests.filter((name) => name === 'putFile')).toHaveLength(3 + 1 + 3);
   expect([await lastCode(office, orderId), await isUnsent(office)]).toEqual([undefined, true]);
 
@@ -119,6 +139,7 @@ describe.each(['office', 'site'])('when the %s fails', (side) => {
   }
 
   test('from the nth request on, the order is unchanged or complete', async () => {
+    skipPauses();
     const isRequest = (kind) => kind === 'request';
     const length = await failAndRecover(isRequest, () => false);
     expect(length).toBe(3);
@@ -127,10 +148,13 @@ describe.each(['office', 'site'])('when the %s fails', (side) => {
 
   test('at the nth statement or file operation, the order is unchanged or complete', async () => {
     const isLocal = (kind, _, [statement]) => kind !== 'request' && statement !== 'ROLLBACK';
-    let n = 1;
-    while ((await failAndRecover(isLocal, (count) => count === n)) >= n)
-      if (++n % 10 === 0) await server.sql('delete from rate_limit');
-    expect(n).toBeGreaterThan(10);
+    const length = await failAndRecover(isLocal, () => false);
+    expect(length).toBeGreaterThan(10);
+    const calls = Array.from({ length }, (_, index) => index + 1);
+    for (const batch of batches(calls, 10)) {
+      await server.sql('delete from rate_limit');
+      await Promise.all(batch.map((n) => failAndRecover(isLocal, (count) => count === n)));
+    }
   });
 });
 

@@ -6,8 +6,9 @@ import { I18nextProvider, useTranslation } from 'react-i18next';
 import { preferenceQuery, SETTINGS } from './data/preferences';
 import { sweepFiles } from './data/sweep';
 import { ServicesContext } from './hooks/services';
-import { SettingsContext } from './hooks/settings';
+import { SettingsContext, WordingContext } from './hooks/settings';
 import { i18n, supportedLanguage } from './i18n/i18n';
+import { wordingFor } from './i18n/wording';
 import type { Ports } from './ports';
 import { InterruptedWork } from './screens/attachments/InterruptedWork';
 import { Failure } from './screens/shell/Failure';
@@ -19,8 +20,11 @@ import { UiProvider } from './ui/UiProvider';
 /** After the first screens have had the disk to themselves. */
 const SWEEP_DELAY_MS = 20_000;
 
-function speak(language: string): void {
-  void i18n.changeLanguage(supportedLanguage([language, ...getLocales().map((locale) => locale.languageCode)]));
+const languageFor = (chosen: string) =>
+  supportedLanguage([chosen, ...getLocales().map((locale) => locale.languageCode)]);
+
+function speak(chosen: string): void {
+  void i18n.changeLanguage(languageFor(chosen));
   if (typeof document !== 'undefined') document.documentElement.lang = i18n.language;
 }
 
@@ -37,13 +41,15 @@ function Running({ services }: { services: Services }) {
     <QueryClientProvider client={services.store.queries}>
       <ServicesContext value={services}>
         <SettingsContext value={settings}>
-          <Column grow>
-            <Navigation />
-          </Column>
-          <InterruptedWork />
-          {services.companions.map((Companion, index) => (
-            <Companion key={index} />
-          ))}
+          <WordingContext value={wordingFor(languageFor(settings.language), settings.unit)}>
+            <Column grow>
+              <Navigation />
+            </Column>
+            <InterruptedWork />
+            {services.companions.map((Companion, index) => (
+              <Companion key={index} />
+            ))}
+          </WordingContext>
         </SettingsContext>
       </ServicesContext>
     </QueryClientProvider>

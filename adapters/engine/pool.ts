@@ -78,7 +78,9 @@ export function createPool(startWorker: () => EngineWorker, extraCount: number):
   }
 
   function dispatch(): void {
-    for (const waiting of queue) {
+    // Further pages wait, so that those already read become pins.
+    const isRead = ({ request }: Waiting) => Number(request[0] === 'readPage');
+    for (const waiting of [...queue].sort((a, b) => isRead(a) - isRead(b))) {
       const slot = slotFor(waiting);
       if (!slot || slot.running) continue;
       queue.delete(waiting);

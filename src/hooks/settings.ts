@@ -1,13 +1,13 @@
 import { createContext, use } from 'react';
-import { useTranslation } from 'react-i18next';
 import { SETTINGS, updatePreference } from '../data/preferences';
 import { settingsSchema, type Settings } from '../domain/settings';
-import { supportedLanguage } from '../i18n/i18n';
 import { wordingFor, type Wording } from '../i18n/wording';
 import { useAction } from '../ui/use-action';
 import { useServices } from './services';
 
 export const SettingsContext = createContext<Settings>(settingsSchema.parse({}));
+
+export const WordingContext = createContext(wordingFor('en', 'mm'));
 
 export function useSettings(): Settings {
   return use(SettingsContext);
@@ -20,5 +20,5 @@ export function useChangeSettings(): (values: Partial<Settings>) => void {
 
 /** `t`, with lengths, dates and statuses in the user's language and units. */
 export function useWording(): Wording {
-  return wordingFor(supportedLanguage([useTranslation().i18n.language]), useSettings().unit);
+  return use(WordingContext);
 }

@@ -21,6 +21,11 @@ export function doorNumbersOf(state: OrderState): readonly string[] {
   return numbersIn(activeDoors(state));
 }
 
+/** Calls made at once go to different workers, so they all start and open the PDF while the user labels it. */
+export function warmUp({ planText }: PlanServices, uri: string, pageCount: number): void {
+  void Promise.allSettled(Array.from({ length: Math.min(pageCount, PAGES_IN_FLIGHT) }, () => planText.pageSizes(uri)));
+}
+
 /** The stored text, which is read from the PDF where it is missing: at import, and in a received order. */
 async function textOf({ store, files, planText }: PlanServices, orderId: string, file: string, page: number) {
   const stored = await readPlanText(store, { orderId, file, page });

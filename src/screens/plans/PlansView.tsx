@@ -5,6 +5,7 @@ import type { OrderState } from '../../domain/order/state';
 import { floorsWithVersions } from '../../domain/plans/versions/floors';
 import { useServices } from '../../hooks/services';
 import { checkPlanFile, importPlan, type PlanLabels } from '../../plans/import-plan';
+import { warmUp } from '../../plans/read-plan';
 import type { LocalFile } from '../../ports';
 import { Button } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
@@ -38,7 +39,7 @@ export function PlansView({ state, dropped, onDropTaken }: Props) {
   // A file that cannot be imported is refused before the user types its labels.
   const offer = useAction(async (given: LocalFile | null) => {
     const picked = given ?? (await services.exchange.pick('plan'));
-    if (picked) await checkPlanFile(services, picked);
+    if (picked) warmUp(services, picked.uri, (await checkPlanFile(services, picked)).length);
     setFile(picked);
   });
   const start = useAction((picked: LocalFile, labels: PlanLabels) =>

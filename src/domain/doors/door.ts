@@ -58,8 +58,8 @@ export const doorSchema = z.object({
   obstacle: z.enum(['notAccessible', 'notBuilt']).optional(),
   /** Holds only while the door's deviations (width, height, wall) are the ones that were accepted. */
   accepted: z.object({ reason: z.string().min(1), deviationsMm: z.array(z.int().nullable()) }).optional(),
-  /** A new plan version changed it after it was measured. */
-  recheck: z.enum(['moved', 'resized']).optional(),
+  /** A new plan version changed it after it was measured; `revised` where the plans could not be compared. */
+  recheck: z.enum(['moved', 'resized', 'revised']).optional(),
 
   reported: z.boolean().optional(),
   reportIssue: z.boolean().optional(),

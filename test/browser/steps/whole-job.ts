@@ -44,7 +44,7 @@ export async function doWholeJob({ office, tablet, doors, list, planA, planB, ph
   const back = (page) => button(page, 'Back').click();
   let code;
 
-  await step('create the order', office, () => createOrder(office));
+  await step('start for the first time and create the order', office, () => createOrder(office));
   await step('preview the list', office, async () => {
     await openList(office, list);
     await office.getByRole('button', { name: /^Import .* doors$/ }).waitFor();

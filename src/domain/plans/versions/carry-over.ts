@@ -99,7 +99,7 @@ export function markUncompared(state: OrderState, oldPlans: Plan[], behind: Orde
   const oldPins = pinsOf(behind, oldPlans);
   const doors = oldPins.flatMap(({ id }) => state.doors.get(pinOwners(id).doorId) ?? []);
   return [
-    ...doors.filter((door) => wasMeasured(door, settled)).map(({ id }) => put('door', id, { recheck: 'moved' })),
+    ...doors.filter((door) => wasMeasured(door, settled)).map(({ id }) => put('door', id, { recheck: 'revised' })),
     ...markRoutes(state, { settled }, oldPins),
   ];
 }

@@ -51,7 +51,12 @@ export const ChangeRings = memo(function ChangeRings({ viewport, pair, changes, 
       {rings.map(({ x, y, change: { kind, number }, end, named }) => {
         const colour = palettes.light[CHANGE_LOOKS[kind].tone];
         return (
-          <AtPoint key={`${end} ${kind} ${number}`} xPt={x * frame.widthPt} yPt={y * frame.heightPt} onTop={named}>
+          <AtPoint
+            key={`${end} ${kind} ${number}`}
+            xPt={x * frame.widthPt}
+            yPt={y * frame.heightPt}
+            layer={Number(named)}
+          >
             <View style={[styles.ring, circle, { borderColor: colour }, end === 'was' && styles.dashed]} />
             {named && (
               <View style={[styles.caption, { top: -radius - 28 }]}>

@@ -21,7 +21,7 @@ interface Props {
   height?: number;
 }
 
-/** The plan around a spot, which is ringed. It fills its parent's width. */
+/** The plan around a spot, which is highlighted. It fills its parent's width. */
 export function PlanCrop({ orderId, plan, spot: { page, x, y }, height = 168 }: Props) {
   const { t } = useTranslation();
   const styles = useStyles();
@@ -59,9 +59,9 @@ const useStyles = themedStyles(({ shade }) => ({
     width: MARKER,
     height: MARKER,
     borderRadius: MARKER / 2,
-    borderWidth: 3,
-    borderColor: ROUTE_COLOUR,
-    opacity: 0.7,
+    // A ring would strike through the size that stands beside the tag.
+    backgroundColor: ROUTE_COLOUR,
+    opacity: 0.16,
   },
   failure: { padding: space.m, textAlign: 'center' },
 }));

@@ -35,7 +35,7 @@ export const Pin = memo(function Pin({ xPt, yPt, side, leader, selected, onPress
   const drawn = Math.round(leader * LEADER_DRAWN);
   const backgroundColor = selected ? ROUTE_COLOUR : STATUS_MARKS[assessment.status].fill;
   return (
-    <AtPoint xPt={xPt} yPt={yPt} onTop={selected}>
+    <AtPoint xPt={xPt} yPt={yPt} layer={selected ? 2 : Number(side !== null)}>
       {side && (
         <View
           style={[styles.leader, { top: side === 'above' ? -leader : leader - drawn, height: drawn, backgroundColor }]}

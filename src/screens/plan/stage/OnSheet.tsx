@@ -36,18 +36,18 @@ export function OnSheet({ viewport: { live, frame }, children }: { viewport: Vie
 export function AtPoint({
   xPt,
   yPt,
-  onTop,
+  layer,
   children,
 }: {
   xPt: number;
   yPt: number;
-  onTop?: boolean;
+  layer: number;
   children: ReactNode;
 }) {
   return (
     <View
       {...PASS_TOUCHES}
-      style={[styles.origin, { zIndex: onTop ? 1 : 0, transform: [{ translateX: xPt }, { translateY: yPt }] }]}
+      style={[styles.origin, { zIndex: layer, transform: [{ translateX: xPt }, { translateY: yPt }] }]}
     >
       <Animated.View {...PASS_TOUCHES} style={[styles.origin, use(Unscaled)]}>
         {children}

@@ -2,12 +2,12 @@
 import { build } from 'esbuild';
 import { cp, rm } from 'node:fs/promises';
 import { generateSW } from 'workbox-build';
-import { expo } from './expo';
+import { exportApp } from './expo';
 import { SERVER_BUNDLE } from './server-bundle';
 
 async function buildAll(): Promise<void> {
   await rm('dist', { recursive: true, force: true });
-  expo('export', '--platform', 'web', '--output-dir', 'dist/web');
+  exportApp('--platform', 'web', '--output-dir', 'dist/web');
   await generateSW({
     swDest: 'dist/web/sw.js',
     globDirectory: 'dist/web',

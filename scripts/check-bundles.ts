@@ -3,7 +3,7 @@
 import { buildSync, type BuildOptions } from 'esbuild';
 import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
-import { expo } from './expo';
+import { exportApp } from './expo';
 import { SERVER_BUNDLE } from './server-bundle';
 
 const FOLDER = 'build/bundles';
@@ -11,7 +11,7 @@ const NOT_SHIPPED = /^\/?(dev|test|bench)\/|\.test\.tsx?$/;
 
 // The Hermes compiler has no build for Linux on Arm.
 const bytecode = process.platform === 'linux' && process.arch === 'arm64' ? ['--no-bytecode'] : [];
-expo('export', '--platform', 'all', '--source-maps', '--output-dir', FOLDER, ...bytecode);
+exportApp('--platform', 'all', '--source-maps', '--output-dir', FOLDER, ...bytecode);
 
 const inputsOf = (options: BuildOptions) =>
   Object.keys(buildSync({ ...options, bundle: true, write: false, metafile: true, logLevel: 'error' }).metafile.inputs);

@@ -22,7 +22,7 @@ declare global {
 
 const AS_TEXT = { serialize: JSON.stringify, deserialize: JSON.parse, timeout: -1 };
 
-export const START_TIMEOUT_MS = 30_000;
+const START_TIMEOUT_MS = 30_000;
 
 /** The page's end. */
 export function serveApp(engine: Call): void {

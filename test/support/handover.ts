@@ -12,7 +12,7 @@ import { openOrderFile, saveOrderFile } from '../../src/handover/order-file';
 import { measured, newOrder, newTablet } from './tablet';
 
 /** Passes each call of a port's methods through `around(name, call, args)`. */
-export function intercept(port, around) {
+function intercept(port, around) {
   const entries = Object.entries(port);
   return Object.fromEntries(
     entries.map(([name, method]) => [name, (...args) => around(name, () => method(...args), args)]),

@@ -16,7 +16,7 @@ interface Options {
 }
 
 /** A server process. If it ends before it listens, this fails with what it printed. */
-export async function startProcess({ entry = 'server/main.ts', port = 0, env }: Options) {
+async function startProcess({ entry = 'server/main.ts', port = 0, env }: Options) {
   const child = spawn(process.execPath, entry.endsWith('.ts') ? ['--import', 'tsx', entry] : [entry], {
     env: { ...process.env, HOST: '127.0.0.1', PORT: String(port), ...env },
     stdio: ['ignore', 'pipe', 'pipe'],

@@ -88,7 +88,7 @@ export const assess = memoize((door: Door, order: Order): Assessment => {
   };
 });
 
-export function deviates(status: DoorStatus): boolean {
+function deviates(status: DoorStatus): boolean {
   return status === 'warning' || status === 'error';
 }
 

@@ -45,7 +45,7 @@ export function listedFromPlan(stated: Size, basis: SizeBasis): Size {
 /** As a part of the page. A pin that was only nudged off its tag is still at that door. */
 const NUDGE = 0.02;
 
-export function statedSizeAt({ hit, pin }: Placement): Size | undefined {
+function statedSizeAt({ hit, pin }: Placement): Size | undefined {
   return (
     hit.size ??
     pin.match?.hits.find(({ page, x, y }) => page === hit.page && Math.hypot(x - hit.x, y - hit.y) < NUDGE)?.size

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import type { Size } from './millimetres';
 
-export const MAX_OFFSET_MM = 500;
+const MAX_OFFSET_MM = 500;
 export const offsetSchema = z.int().min(-MAX_OFFSET_MM).max(MAX_OFFSET_MM);
 
 /** Which of a door's sizes the list gives. `other` says how much larger the wall opening is. */

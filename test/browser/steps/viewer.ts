@@ -13,7 +13,7 @@ export async function restingBox(locator) {
 }
 
 /** Where a pin points, from 0 to 1 on its sheet. */
-export async function pinSpot(page, number) {
+async function pinSpot(page, number) {
   const sheet = await restingBox(drawing(page));
   const tip = await pin(page, number).evaluate((label) => label.closest('[style*=scale]').getBoundingClientRect());
   return { x: (tip.x - sheet.x) / sheet.width, y: (tip.y - sheet.y) / sheet.height };

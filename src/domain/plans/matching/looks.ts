@@ -8,7 +8,7 @@ export function isRound({ outline }: Look): boolean {
   return outline?.shape === 'pill' || outline?.shape === 'circle';
 }
 
-export function lookAlike(a: Look, b: Look): boolean {
+function lookAlike(a: Look, b: Look): boolean {
   if (!a.outline || !b.outline)
     return a.outline === b.outline && a.pen === b.pen && areWithin(a.pen === NO_PEN ? 1.3 : 1.08, a.sizePt, b.sizePt);
   return (

@@ -77,7 +77,7 @@ export function judge(sightings: Sighting[]): Candidate[] {
 
 const LIKELIHOOD = { sure: 0.75, possible: 0.5, doubtful: 0.1, other: 0 };
 
-export function likelihoodOf(candidate: Candidate): number {
+function likelihoodOf(candidate: Candidate): number {
   return LIKELIHOOD[candidate.verdict] + (isEmbedded(candidate) ? -0.05 : 0.25 * candidate.style.weight);
 }
 

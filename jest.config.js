@@ -4,6 +4,9 @@
 const READY = '@cantoo|@embedpdf|@babel|drizzle-orm|zod|sharp|sql.js|react|react-test-renderer|i18next';
 
 module.exports = {
+  maxWorkers: 2,
+  // The app's cache keeps timers that run for half an hour.
+  forceExit: true,
   testTimeout: 120_000,
   projects: ['android', 'ios'].map((platform) => ({
     preset: `jest-expo/${platform}`,

@@ -1,7 +1,12 @@
 // The Android and iOS screen trees. Everything else is tested by vitest and Playwright.
 
-/** These come ready for Node, and are slow to put through Babel. */
-const READY = '@cantoo|@embedpdf|@babel|drizzle-orm|zod|sharp|sql.js|react|react-test-renderer|i18next';
+/** These come ready for Node. */
+const READY =
+  '@cantoo|@babel|@testing-library|@tanstack|@jest|drizzle-orm|zod|sql.js|react|react-test-renderer|i18next|fflate|pako|html-entities';
+
+/** These hold no Flow types, worklets or native component specs. */
+const PLAIN =
+  '@react-navigation|@shopify|@exodus|@hookform|react-native-paper|react-hook-form|react-i18next|p-queue|p-retry|birpc';
 
 module.exports = {
   maxWorkers: 2,
@@ -12,6 +17,7 @@ module.exports = {
     preset: `jest-expo/${platform}`,
     roots: ['<rootDir>/test/native'],
     transform: {
+      [`/node_modules/(${PLAIN})/.*\\.m?[jt]sx?$`]: '<rootDir>/test/native/esbuild-transform.js',
       '\\.m?[jt]sx?$': [
         'babel-jest',
         { presets: ['babel-preset-expo'], caller: { name: 'metro', bundler: 'metro', platform } },

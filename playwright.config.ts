@@ -16,11 +16,13 @@ export default defineConfig({
     serviceWorkers: 'block',
     actionTimeout: 15_000,
     screenshot: 'only-on-failure',
-    // Packing the bundle for each fresh profile, and the address bar's hidden pages, would cost more than most tests.
+    // Packing the bundle, optimising its code and loading the address bar's hidden pages for each fresh
+    // profile would cost more than most tests.
     extraHTTPHeaders: { 'Accept-Encoding': 'identity' },
     launchOptions: {
       executablePath: chromiumPath(),
       args: [
+        '--js-flags=--liftoff-only --no-turbofan --single-threaded-gc',
         '--disable-features=WebUIOmniboxPopup,WebUIOmniboxAimPopup,PreloadTopChromeWebUI,SpareRendererForSitePerProcess',
       ],
     },

@@ -1,5 +1,5 @@
 import { afterAll, expect, test } from '@jest/globals';
-import { act, configure, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { act, configure, fireEvent, renderAsync, screen, waitFor } from '@testing-library/react-native';
 import { fork } from 'node:child_process';
 import { createHash, randomUUID } from 'node:crypto';
 import { mkdtempSync, rmSync } from 'node:fs';
@@ -55,7 +55,7 @@ async function start({ width, height }) {
     exchange: { share: async (file) => shared.push(Buffer.from(await files.read(file)).toString()) },
   };
   await loadSampleOrder(await startServices(ports), { storeys: 1, doors: 4 }, unwatched);
-  render(<App ports={ports} />);
+  await renderAsync(<App ports={ports} />);
   return { shared, shoot: (valueMm) => act(async () => pretend.shoot(valueMm, 'rear')) };
 }
 

@@ -47,6 +47,11 @@ export function TextField({ label, hideLabel, hint, error, suffix, style, ...inp
   );
 }
 
+/** For door numbers, which a keyboard must not correct. */
+export function SearchField(props: Pick<Props, 'label' | 'value' | 'onChangeText'>) {
+  return <TextField hideLabel role="searchbox" autoCorrect={false} autoCapitalize="none" {...props} />;
+}
+
 interface FormFieldProps<Typed extends FieldValues, Parsed> extends Props {
   control: Control<Typed, unknown, Parsed>;
   name: FieldPathByValue<Typed, string>;

@@ -7,7 +7,7 @@ import { Button, IconButton } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
 import { Column, Row, Rule } from '../../ui/layout';
 import { LongList } from '../../ui/LongList';
-import { TextField } from '../../ui/TextField';
+import { SearchField } from '../../ui/TextField';
 import { useStack } from '../shell/routes';
 import { AddDoorDialog } from './AddDoorDialog';
 import { BesidePlan } from './BesidePlan';
@@ -42,15 +42,7 @@ export function DoorsView({ state, onImport }: { state: OrderState; onImport: ()
         <BesidePlan state={state} onPressDoor={openDoor}>
           <Row pad="s">
             <Column grow>
-              <TextField
-                hideLabel
-                role="searchbox"
-                label={t('doors.search')}
-                value={search}
-                onChangeText={setSearch}
-                autoCorrect={false}
-                autoCapitalize="none"
-              />
+              <SearchField label={t('doors.search')} value={search} onChangeText={setSearch} />
             </Column>
             <FilterButton state={state} filter={filter} onChange={setFilter} />
             <IconButton kind="outline" icon="plus" label={t('doors.add')} onPress={() => setAdding(true)} />

@@ -7,7 +7,7 @@ import { Icon } from '../../ui/Icon';
 import { Column, Row } from '../../ui/layout';
 import { LongList } from '../../ui/LongList';
 import { Text } from '../../ui/Text';
-import { TextField } from '../../ui/TextField';
+import { SearchField } from '../../ui/TextField';
 import { CORNER, space, TARGET, themedStyles } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
 import { Draggable, type Dragging } from './pins/Draggable';
@@ -37,15 +37,7 @@ export function UnplacedDoors({ doors, heldId, onHold, dragging }: Props) {
       <Row align="flex-start">
         {(doors.length >= SEARCHED_FROM || search !== '') && (
           <View style={styles.search}>
-            <TextField
-              hideLabel
-              role="searchbox"
-              label={t('viewer.search')}
-              value={search}
-              onChangeText={setSearch}
-              autoCorrect={false}
-              autoCapitalize="none"
-            />
+            <SearchField label={t('viewer.search')} value={search} onChangeText={setSearch} />
           </View>
         )}
         <Column grow>

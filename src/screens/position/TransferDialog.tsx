@@ -9,7 +9,7 @@ import { Dialog } from '../../ui/Dialog';
 import { Column } from '../../ui/layout';
 import { ListRow } from '../../ui/ListRow';
 import { Text } from '../../ui/Text';
-import { TextField } from '../../ui/TextField';
+import { SearchField } from '../../ui/TextField';
 import { targetName, type AtDoor } from './at-door';
 
 /** Older values are found by searching. */
@@ -30,7 +30,7 @@ function Values({ state, door, point, onChoose, onClose }: Props) {
   return (
     <>
       <Column pad="m" gap="m">
-        <TextField hideLabel role="searchbox" label={t('doors.search')} value={search} onChangeText={setSearch} />
+        <SearchField label={t('doors.search')} value={search} onChangeText={setSearch} />
         {values.length === 0 && <Text colour="muted">{t('position.nothingToTransfer')}</Text>}
       </Column>
       {values.map((value) => (
